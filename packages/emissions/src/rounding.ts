@@ -1,0 +1,34 @@
+const RELIABLE_DIGIT_COUNT = 15
+
+/** Drops binary floating-point noise by keeping 15 significant digits. */
+export function toReliablePrecision(value: number): number {
+  return Number(value.toPrecision(RELIABLE_DIGIT_COUNT))
+}
+
+export function sumValues(values: number[]): number {
+  return toReliablePrecision(values.reduce((sum, value) => sum + value, 0))
+}
+
+/** Rounds on the decimal value, so 1.005 becomes 1.01 although its nearest double is lower. */
+export function roundHalfUp(value: number, fractionDigits: number): number {
+  const multiplier = 10 ** fractionDigits
+  const roundedMagnitude = Math.round(toReliablePrecision(Math.abs(value) * multiplier))
+  return roundedMagnitude === 0 ? 0 : (Math.sign(value) * roundedMagnitude) / multiplier
+}
+
+/** Returns whole percentages that sum to 100 (largest remainder), or null for a zero total. */
+export function calculatePercentages(values: number[]): number[] | null {
+  const total = sumValues(values)
+  if (total === 0) return null
+
+  const shares = values.map((value) => toReliablePrecision((value / total) * 100))
+  const missingPointCount = 100 - sumValues(shares.map(Math.floor))
+  const roundedUpIndexes = shares
+    .map((share, index) => ({ index, remainder: share % 1 }))
+    .sort((first, second) => second.remainder - first.remainder || first.index - second.index)
+    .slice(0, missingPointCount)
+    .map(({ index }) => index)
+  return shares.map(
+    (share, index) => Math.floor(share) + (roundedUpIndexes.includes(index) ? 1 : 0),
+  )
+}
