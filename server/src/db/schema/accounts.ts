@@ -1,0 +1,40 @@
+import { boolean, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { instant } from './columns'
+
+export const companies = pgTable('companies', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  country: text().notNull(),
+  createdAt: instant().notNull().defaultNow(),
+})
+
+export const userStatus = pgEnum('user_status', ['active', 'disabled'])
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** Lower case. */
+  email: text().notNull().unique(),
+  fullName: text().notNull(),
+  passwordHash: text().notNull(),
+  status: userStatus().notNull().default('active'),
+  createdAt: instant().notNull().defaultNow(),
+})
+
+/** A user belongs to at most one company. A user without a row here is unlinked. */
+export const memberships = pgTable(
+  'memberships',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    companyId: uuid()
+      .notNull()
+      .references(() => companies.id),
+    canView: boolean().notNull().default(true),
+    canEdit: boolean().notNull().default(false),
+    canDelete: boolean().notNull().default(false),
+    canExport: boolean().notNull().default(false),
+    isAdmin: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.companyId)],
+)
