@@ -1,0 +1,22 @@
+import { authRoutes } from '../features/auth/auth-routes'
+import { dashboardRouter } from '../features/dashboard/dashboard-router'
+import { entryRouter } from '../features/entries/entry-router'
+import { facilityRouter } from '../features/facilities/facility-router'
+import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
+import { healthRoute } from '../features/health/health-routes'
+import { periodRouter } from '../features/periods/period-router'
+import { userRouter } from '../features/users/user-router'
+import type { HttpRoute } from './http-route'
+import { createRouter } from './trpc'
+
+export const appRouter = createRouter({
+  dashboard: dashboardRouter,
+  entry: entryRouter,
+  facility: facilityRouter,
+  factor: factorRouter,
+  gwpSet: gwpSetRouter,
+  period: periodRouter,
+  user: userRouter,
+})
+
+export const httpRoutes: HttpRoute[] = [healthRoute, ...authRoutes]

@@ -1,0 +1,17 @@
+import { sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { definePublicRoute } from '../../api/http-route'
+import { DomainError } from '../../lib/domain-error'
+
+export const healthRoute = definePublicRoute({
+  operationId: 'getHealth',
+  method: 'get',
+  path: '/health',
+  responseBody: { 'application/json': z.object({ status: z.literal('ok') }) },
+  async handle({ database, response }) {
+    await database.execute(sql`select 1`).catch(() => {
+      throw new DomainError('SERVICE_UNAVAILABLE', 'The database is unreachable')
+    })
+    response.json({ status: 'ok' })
+  },
+})
