@@ -1,5 +1,5 @@
 import {
-  calculateCo2ePerUnit,
+  calculateEmissions,
   formatCitation,
   getScope,
   getSeriesId,
@@ -64,7 +64,9 @@ function findTotalProblem(
 ): string | null {
   const gwpSet = gwpSets.find(({ id }) => id === gwpSetId)
   if (!gwpSet) return `GWP set ${gwpSetId} is missing`
-  const calculatedKg = calculateCo2ePerUnit(factor, gwpSet)
+  const emissions = calculateEmissions(1, factor, gwpSet)
+  const isMemoItem = factor.refrigerant?.gasGroup === 'non_kyoto'
+  const calculatedKg = isMemoItem ? emissions.nonKyotoCo2eKg : emissions.co2eKg
   return Math.abs(calculatedKg - co2eKg) <= toleranceKg
     ? null
     : `calculates to ${calculatedKg} kg CO2e under ${gwpSetId}, but the published total is ${co2eKg}`

@@ -64,3 +64,12 @@ export function lookUp<Value>(table: Record<string, Value>, key: string): Value 
 export function joinName(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(', ')
 }
+
+export function scaleMasses({ co2, ch4, n2o }: GasMasses, multiplier: number): GasMasses {
+  return { co2: co2 * multiplier, ch4: ch4 * multiplier, n2o: n2o * multiplier }
+}
+
+/** For a factor that is repeated in a category with another first choice. */
+export function demotePrimary(tags: FactorTag[]): FactorTag[] {
+  return tags.map((tag) => (tag === 'primary' ? 'everyday' : tag))
+}

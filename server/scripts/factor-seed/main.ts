@@ -1,11 +1,17 @@
 import { existsSync, writeFileSync } from 'node:fs'
 import { GWP_SET_IDS, type FactorLibrary } from '@scopebook/emissions'
 import { Command } from 'commander'
+import { importAdeme } from './ademe/import'
 import { assembleFactors } from './assemble'
 import { createFileReader } from './csv'
 import { importDesnz } from './desnz/import'
 import { importEea } from './eea'
+import { importEmber } from './ember'
+import { importEgrid } from './epa/egrid'
+import { importEpaHub } from './epa/hub'
+import { importFrenchNetworks } from './french-networks'
 import { readGwpSet } from './ipcc'
+import { importJrc } from './jrc'
 import { formatSeedModule } from './seed-file'
 import { mergeLibrary } from './versioning'
 
@@ -20,7 +26,16 @@ async function loadCommittedLibrary(): Promise<FactorLibrary | null> {
 async function buildSeed(dataDirectory: string): Promise<void> {
   const readFile = createFileReader(dataDirectory)
   const gwpSets = GWP_SET_IDS.map((id) => readGwpSet(readFile, id))
-  const datasets = [...importDesnz(readFile), importEea(readFile)]
+  const directDatasets = [
+    ...importDesnz(readFile),
+    importEea(readFile),
+    importJrc(readFile),
+    importEgrid(readFile),
+    importEpaHub(readFile),
+    importAdeme(readFile),
+    importFrenchNetworks(readFile),
+  ]
+  const datasets = [...directDatasets, importEmber(readFile, directDatasets)]
 
   const library = mergeLibrary(await loadCommittedLibrary(), {
     gwpSets,

@@ -1,5 +1,5 @@
 import type { Category, FactorTag, Unit } from '@scopebook/emissions'
-import { joinName, lookUp } from '../draft'
+import { demotePrimary, joinName, lookUp } from '../draft'
 import type { DesnzRow, Listing } from './rows'
 
 type Rank = Extract<FactorTag, 'primary' | 'everyday' | 'specialist'> | 'standard'
@@ -137,7 +137,7 @@ export function describeUpstreamFuel(row: DesnzRow): Listing[] {
   return describeFuelUse(row, fuel, 'upstream_energy', rank).map((listing) => ({
     ...listing,
     name: `Well-to-tank: ${listing.name}`,
-    tags: listing.tags.map((tag) => (tag === 'primary' ? 'everyday' : tag)),
+    tags: demotePrimary(listing.tags),
   }))
 }
 

@@ -1,10 +1,5 @@
-import {
-  toReliablePrecision,
-  type Density,
-  type FactorSource,
-  type GwpSet,
-} from '@scopebook/emissions'
-import { parseValue, readRecords, type ReadFile } from '../csv'
+import type { FactorSource, GwpSet } from '@scopebook/emissions'
+import type { ReadFile } from '../csv'
 import type { Dataset, FactorDraft } from '../draft'
 import { readGwpSet } from '../ipcc'
 import {
@@ -14,12 +9,14 @@ import {
   describeUpstreamFuel,
   describeUpstreamSupply,
 } from './energy'
+import { readNaturalGasDensity } from './fuel-properties'
 import {
   describePurchasedMaterial,
   describeWaste,
   describeWastewater,
   describeWaterSupply,
 } from './materials'
+import { createGasDrafts, readGwpReferences } from './refrigerants'
 import { readDesnzRows, type DesnzRow, type Listing } from './rows'
 import {
   describeFlight,
@@ -39,7 +36,7 @@ const EDITIONS = [
   { id: 'desnz-2026', year: 2026, version: '1.2' },
 ]
 
-/** Keyed by `groupId`. Groups that are absent here are left out of the library. */
+/** Keyed by `groupId`. Refrigerants have their own importer; other absent groups are left out of the library. */
 const DESCRIBERS: Record<string, (row: DesnzRow) => Listing[]> = {
   1: describeFuel,
   2: describeFuel,
@@ -85,16 +82,6 @@ function createSource({ id, year, version }: (typeof EDITIONS)[number]): FactorS
   }
 }
 
-/** For natural gas both a litre and a cubic metre are gas, so the ratio is 1,000. */
-function readNaturalGasDensity(readFile: ReadFile): Density {
-  const naturalGas = readRecords(readFile, 'desnz-2026-fuel-properties.csv', {
-    fuel: 'fuel',
-    density: 'density_kg_per_m3',
-  }).find(({ fuel }) => fuel === 'Natural Gas')
-  const kgPerCubicMetre = parseValue(naturalGas?.density)
-  return { kgPerLitre: toReliablePrecision(kgPerCubicMetre / 1000), kgPerCubicMetre }
-}
-
 function getFuelKey(row: DesnzRow): string {
   return `${row.level3.toLowerCase()}/${row.unit}`
 }
@@ -115,10 +102,13 @@ function getValues(
   }
 }
 
-export function createDesnzDrafts(readFile: ReadFile, year: number): FactorDraft[] {
+export function createActivityDrafts(
+  readFile: ReadFile,
+  rows: DesnzRow[],
+  year: number,
+): FactorDraft[] {
   const ar5 = readGwpSet(readFile, 'AR5')
   const naturalGasDensity = readNaturalGasDensity(readFile)
-  const rows = readDesnzRows(readFile, year)
   const biogenicCo2ByFuel = new Map(
     rows
       .filter(({ groupId }) => groupId === OUTSIDE_OF_SCOPES_GROUP_ID)
@@ -146,8 +136,15 @@ export function createDesnzDrafts(readFile: ReadFile, year: number): FactorDraft
 }
 
 export function importDesnz(readFile: ReadFile): Dataset[] {
-  return EDITIONS.map((edition) => ({
-    source: createSource(edition),
-    drafts: createDesnzDrafts(readFile, edition.year),
-  }))
+  const gwpReferences = readGwpReferences(readFile)
+  return EDITIONS.map((edition) => {
+    const rows = readDesnzRows(readFile, edition.year)
+    return {
+      source: createSource(edition),
+      drafts: [
+        ...createActivityDrafts(readFile, rows, edition.year),
+        ...createGasDrafts(rows, edition.year, gwpReferences),
+      ],
+    }
+  })
 }

@@ -1,13 +1,35 @@
 import { COUNTRY_CODES, getRegionName, GLOBAL_REGION, type FactorTag } from '@scopebook/emissions'
-import { joinName, lookUp } from '../draft'
+import { demotePrimary, joinName, lookUp } from '../draft'
 import type { DesnzRow, Listing } from './rows'
 import { describeRoadVehicle } from './vehicles'
 
-const ROUTES: Record<string, { name: string; region: string; usualClass: string }> = {
-  'Domestic, to/from UK': { name: 'UK domestic', region: 'GB', usualClass: 'average class' },
-  'Short-haul, to/from UK': { name: 'Short-haul', region: 'GB', usualClass: 'economy' },
-  'Long-haul, to/from UK': { name: 'Long-haul', region: 'GB', usualClass: 'economy' },
-  'International, to/from non-UK': { name: 'Non-UK', region: GLOBAL_REGION, usualClass: 'economy' },
+interface Route {
+  flightName: string
+  freightName: string
+  region: string
+}
+
+const ROUTES: Record<string, Route> = {
+  'Domestic, to/from UK': {
+    flightName: 'UK domestic flight',
+    freightName: 'Air freight, UK domestic',
+    region: 'GB',
+  },
+  'Short-haul, to/from UK': {
+    flightName: 'Short-haul flight',
+    freightName: 'Air freight, short-haul',
+    region: 'GB',
+  },
+  'Long-haul, to/from UK': {
+    flightName: 'Long-haul flight',
+    freightName: 'Air freight, long-haul',
+    region: 'GB',
+  },
+  'International, to/from non-UK': {
+    flightName: 'Flight outside the UK',
+    freightName: 'Air freight, outside the UK',
+    region: GLOBAL_REGION,
+  },
 }
 
 const CABIN_CLASSES: Record<string, string> = {
@@ -27,15 +49,12 @@ function formatForcing(row: DesnzRow): string {
 }
 
 function formatFlightName(row: DesnzRow): string {
-  const route = lookUp(ROUTES, row.level3)
-  const flight = route.region === GLOBAL_REGION ? 'Flight outside the UK' : `${route.name} flight`
-  return joinName(flight, lookUp(CABIN_CLASSES, row.level4))
+  return joinName(lookUp(ROUTES, row.level3).flightName, lookUp(CABIN_CLASSES, row.level4))
 }
 
 export function describeFlight(row: DesnzRow): Listing[] {
-  const { region, usualClass } = lookUp(ROUTES, row.level3)
-  const isUsual = lookUp(CABIN_CLASSES, row.level4) === usualClass && !row.level3.startsWith('Dom')
-  const rank = isUsual ? 'primary' : 'everyday'
+  const { region } = lookUp(ROUTES, row.level3)
+  const rank = row.level4 === 'Economy class' ? 'primary' : 'everyday'
   const name = joinName(formatFlightName(row), formatForcing(row))
   return [{ name, category: 'flights', region, tags: hasRadiativeForcing(row) ? [rank] : [] }]
 }
@@ -71,8 +90,7 @@ export function describeSurfaceTravel(row: DesnzRow): Listing[] {
   if (tags.includes('specialist')) return [businessTravel]
 
   const isUsualCommute = row.level3 === 'Average car' && row.columnText === 'Unknown'
-  const otherTags = tags.map((tag) => (tag === 'primary' ? 'everyday' : tag))
-  const commutingTags: FactorTag[] = isUsualCommute ? ['primary'] : otherTags
+  const commutingTags: FactorTag[] = isUsualCommute ? ['primary'] : demotePrimary(tags)
   return [businessTravel, { name, category: 'commuting', tags: commutingTags }]
 }
 
@@ -129,13 +147,9 @@ function describeShip(row: DesnzRow): Omit<Listing, 'category'> {
 }
 
 function describeAirFreight(row: DesnzRow): Omit<Listing, 'category'> {
-  const { name, region } = lookUp(ROUTES, row.level3)
-  const route =
-    region === GLOBAL_REGION
-      ? 'outside the UK'
-      : name.replace(/^[SL]/, (letter) => letter.toLowerCase())
-  const tags: FactorTag[] = hasRadiativeForcing(row) ? ['everyday'] : []
-  return { name: joinName('Air freight', route, formatForcing(row)), region, tags }
+  const { freightName, region } = lookUp(ROUTES, row.level3)
+  const tags: FactorTag[] = hasRadiativeForcing(row) ? [] : ['specialist']
+  return { name: joinName(freightName, formatForcing(row)), region, tags }
 }
 
 export function describeFreight(row: DesnzRow): Listing[] {
