@@ -1,6 +1,7 @@
 CREATE TYPE "public"."user_status" AS ENUM('active', 'disabled');--> statement-breakpoint
 CREATE TYPE "public"."facility_type" AS ENUM('office', 'plant', 'warehouse', 'store', 'other');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('stationary_fuel', 'mobile_fuel', 'refrigerants', 'process_emissions', 'electricity', 'heating_cooling', 'flights', 'business_travel', 'waste', 'commuting', 'freight', 'purchased_goods', 'water', 'upstream_energy', 'sold_products');--> statement-breakpoint
+CREATE TYPE "public"."import_status" AS ENUM('blocked', 'ready', 'committed', 'undone');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'locked');--> statement-breakpoint
 CREATE TYPE "public"."standard" AS ENUM('GHG_PROTOCOL', 'ISO_14064_1');--> statement-breakpoint
 CREATE TABLE "companies" (
@@ -88,6 +89,8 @@ CREATE TABLE "entries" (
 	"note" text NOT NULL,
 	"photo_keys" text[] NOT NULL,
 	"creation_hash" text,
+	"import_id" uuid,
+	"source_entry_id" uuid,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
@@ -143,6 +146,43 @@ CREATE TABLE "gwp_sets" (
 	"label" text NOT NULL,
 	"ch4" numeric NOT NULL,
 	"n2o" numeric NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"status" "import_status" NOT NULL,
+	"file_name" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"period_basis" text NOT NULL,
+	"entry_count" integer DEFAULT 0 NOT NULL,
+	"total_co2e_kg" numeric DEFAULT 0 NOT NULL,
+	"created_by" uuid NOT NULL,
+	"expires_at" timestamp with time zone,
+	"committed_at" timestamp with time zone,
+	"undone_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "staged_entries" (
+	"import_id" uuid NOT NULL,
+	"row_number" integer NOT NULL,
+	"source_entry_id" uuid,
+	"facility_id" uuid NOT NULL,
+	"factor_id" text NOT NULL,
+	"scope" smallint NOT NULL,
+	"category" "category" NOT NULL,
+	"year" smallint NOT NULL,
+	"month" smallint NOT NULL,
+	"quantity" numeric NOT NULL,
+	"unit" text NOT NULL,
+	"converted_quantity" numeric NOT NULL,
+	"co2e_kg" numeric NOT NULL,
+	"market_co2e_kg" numeric NOT NULL,
+	"gwp_set_id" text NOT NULL,
+	"market_instrument" jsonb,
+	"is_estimated" boolean NOT NULL,
+	"note" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -209,10 +249,15 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_company_id_companies_id_fk" FOREIG
 ALTER TABLE "entries" ADD CONSTRAINT "entries_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_factor_id_factors_id_fk" FOREIGN KEY ("factor_id") REFERENCES "public"."factors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facilities" ADD CONSTRAINT "facilities_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "factors" ADD CONSTRAINT "factors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "factors" ADD CONSTRAINT "factors_source_id_factor_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."factor_sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staged_entries" ADD CONSTRAINT "staged_entries_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_gwp_set_id_gwp_sets_id_fk" FOREIGN KEY ("gwp_set_id") REFERENCES "public"."gwp_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -226,9 +271,15 @@ CREATE INDEX "entries_period_id_year_month_sequence_index" ON "entries" USING bt
 CREATE INDEX "entries_period_id_co2e_kg_sequence_index" ON "entries" USING btree ("period_id","co2e_kg","sequence");--> statement-breakpoint
 CREATE INDEX "entries_period_id_sequence_index" ON "entries" USING btree ("period_id","sequence");--> statement-breakpoint
 CREATE INDEX "entries_facility_id_period_id_category_index" ON "entries" USING btree ("facility_id","period_id","category");--> statement-breakpoint
+CREATE INDEX "entries_import_id_index" ON "entries" USING btree ("import_id") WHERE import_id is not null;--> statement-breakpoint
+CREATE INDEX "entries_source_entry_id_index" ON "entries" USING btree ("source_entry_id") WHERE source_entry_id is not null;--> statement-breakpoint
 CREATE INDEX "facilities_company_id_index" ON "facilities" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "factors_company_id_index" ON "factors" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "factors_library_version_index" ON "factors" USING btree ("library_version");--> statement-breakpoint
+CREATE INDEX "imports_company_id_committed_at_index" ON "imports" USING btree ("company_id","committed_at");--> statement-breakpoint
+CREATE INDEX "imports_period_id_fingerprint_index" ON "imports" USING btree ("period_id","fingerprint");--> statement-breakpoint
+CREATE INDEX "imports_expires_at_index" ON "imports" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
+CREATE INDEX "staged_entries_import_id_index" ON "staged_entries" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "photos_last_used_at_index" ON "photos" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "facility_month_totals_period_id_index" ON "facility_month_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
 CREATE INDEX "facility_totals_period_id_index" ON "facility_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { GwpSetId, MarketInstrument, Scope, Unit } from '@scopebook/emissions'
+import { sql } from 'drizzle-orm'
 import {
   bigint,
   boolean,
@@ -14,6 +15,7 @@ import { companies, users } from './accounts'
 import { decimal, instant } from './columns'
 import { facilities } from './facilities'
 import { category, factors } from './factors'
+import { imports } from './imports'
 import { periods } from './periods'
 
 export const entries = pgTable(
@@ -56,6 +58,9 @@ export const entries = pgTable(
     photoKeys: text().array().notNull(),
     /** Hash of the `entry.create` input, which identifies a repeat even after later edits. */
     creationHash: text(),
+    importId: uuid().references(() => imports.id),
+    /** For a row imported from an export, the id that it had there. */
+    sourceEntryId: uuid(),
     version: integer().notNull().default(1),
     createdBy: uuid()
       .notNull()
@@ -68,6 +73,12 @@ export const entries = pgTable(
     index().on(table.periodId, table.co2eKg, table.sequence),
     index().on(table.periodId, table.sequence),
     index().on(table.facilityId, table.periodId, table.category),
+    index()
+      .on(table.importId)
+      .where(sql`import_id is not null`),
+    index()
+      .on(table.sourceEntryId)
+      .where(sql`source_entry_id is not null`),
   ],
 )
 
