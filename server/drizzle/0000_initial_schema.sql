@@ -205,6 +205,14 @@ CREATE TABLE "periods" (
 	CONSTRAINT "periods_companyId_year_unique" UNIQUE("company_id","year")
 );
 --> statement-breakpoint
+CREATE TABLE "reduction_targets" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"base_year" smallint NOT NULL,
+	"target_year" smallint NOT NULL,
+	"reduction_percent" numeric NOT NULL,
+	"scopes" smallint[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "facility_month_totals" (
 	"period_id" uuid NOT NULL,
 	"month" smallint NOT NULL,
@@ -261,6 +269,7 @@ ALTER TABLE "staged_entries" ADD CONSTRAINT "staged_entries_import_id_imports_id
 ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_gwp_set_id_gwp_sets_id_fk" FOREIGN KEY ("gwp_set_id") REFERENCES "public"."gwp_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reduction_targets" ADD CONSTRAINT "reduction_targets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_company_id_index" ON "memberships" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "audit_events_company_id_id_index" ON "audit_events" USING btree ("company_id","id");--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_id_index" ON "audit_events" USING btree ("subject_id","id");--> statement-breakpoint

@@ -71,3 +71,14 @@ export function listPeriodMonths({ startDate, endDate }: DateRange): YearMonth[]
 export function findPeriodMonth(range: DateRange, month: number): YearMonth | undefined {
   return listPeriodMonths(range).find((yearMonth) => yearMonth.month === month)
 }
+
+/** Returns a number that increases by 1 with each calendar month. */
+export function toMonthOrdinal({ year, month }: YearMonth): number {
+  return year * 12 + month - 1
+}
+
+/** Returns the period's months that are over at `now`. A month ends at midnight UTC. */
+export function listEndedMonths(range: DateRange, now: Date): YearMonth[] {
+  const currentOrdinal = toMonthOrdinal(parseIsoDate(now.toISOString()))
+  return listPeriodMonths(range).filter((yearMonth) => toMonthOrdinal(yearMonth) < currentOrdinal)
+}

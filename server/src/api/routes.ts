@@ -5,6 +5,7 @@ import { facilityRouter } from '../features/facilities/facility-router'
 import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
 import { healthRoute } from '../features/health/health-routes'
 import { periodRouter } from '../features/periods/period-router'
+import { targetRouter } from '../features/targets/target-router'
 import { userRouter } from '../features/users/user-router'
 import type { HttpRoute } from './http-route'
 import { createRouter } from './trpc'
@@ -16,6 +17,7 @@ export const appRouter = createRouter({
   factor: factorRouter,
   gwpSet: gwpSetRouter,
   period: periodRouter,
+  target: targetRouter,
   user: userRouter,
 })
 

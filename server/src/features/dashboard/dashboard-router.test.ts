@@ -17,8 +17,8 @@ it('has values only in the months with entries', async () => {
   const { months } = await getDashboard()
 
   expect(months.filter(({ co2eKg }) => co2eKg !== null)).toEqual([
-    { year: 2025, month: 3, co2eKg: 2688.25 },
-    { year: 2025, month: 5, co2eKg: 2688.25 },
+    { year: 2025, month: 3, co2eKg: 2688.25, previousCo2eKg: null },
+    { year: 2025, month: 5, co2eKg: 2688.25, previousCo2eKg: null },
   ])
 })
 

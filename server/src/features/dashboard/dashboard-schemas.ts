@@ -11,8 +11,26 @@ export const dashboardSchema = z
     entryCount: z.int(),
     estimatedCo2eKg: z.number(),
     months: z
-      .array(z.object({ year: z.int(), month: z.int(), co2eKg: z.number().nullable() }))
+      .array(
+        z.object({
+          year: z.int(),
+          month: z.int(),
+          co2eKg: z.number().nullable(),
+          previousCo2eKg: z.number().nullable().describe('The same month of previousPeriod'),
+        }),
+      )
       .describe('In the order of the period; co2eKg is null for a month without entries'),
+    previousPeriod: z.object({ id: z.string(), label: z.string() }).nullable(),
+    comparison: z
+      .object({
+        firstMonth: z.int(),
+        lastMonth: z.int(),
+        co2eKg: z.number(),
+        previousCo2eKg: z.number(),
+        changePercent: z.number().describe('Negative for a reduction'),
+      })
+      .nullable()
+      .describe('Over the ended months that both periods have recorded; null without prior data'),
     scopes: z.array(
       z.object({ scope: scopeSchema, co2eKg: z.number(), percent: z.int().nullable() }),
     ),

@@ -1,5 +1,6 @@
 import { createRouter, deleteProcedure, editProcedure, viewProcedure } from '../../api/trpc'
 import { byIdSchema } from '../../lib/input-schemas'
+import { createListSchema } from '../../lib/output-schemas'
 import { getEntry, listEntries } from './entry-query-service'
 import {
   createEntrySchema,
@@ -8,15 +9,21 @@ import {
   entryPageSchema,
   entrySchema,
   listEntriesSchema,
+  recentEntrySchema,
   updateEntrySchema,
 } from './entry-schemas'
 import { createEntry, deleteEntry, updateEntry } from './entry-service'
+import { listRecentEntries } from './recent-entry-service'
 
 export const entryRouter = createRouter({
   list: viewProcedure
     .input(listEntriesSchema)
     .output(entryPageSchema)
     .query(({ ctx, input }) => listEntries(ctx.database, ctx.actor, input)),
+
+  listRecent: viewProcedure
+    .output(createListSchema(recentEntrySchema))
+    .query(async ({ ctx }) => ({ items: await listRecentEntries(ctx.database, ctx.actor) })),
 
   get: viewProcedure
     .input(byIdSchema)

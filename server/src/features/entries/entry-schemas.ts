@@ -111,3 +111,19 @@ export const entryPageSchema = z.object({
   monthTotals: z.array(z.object({ month: z.int(), co2eKg: z.number() })),
 })
 export type EntryPage = z.input<typeof entryPageSchema>
+
+export const recentEntrySchema = entrySchema
+  .pick({
+    facilityId: true,
+    facilityName: true,
+    factorId: true,
+    factorName: true,
+    category: true,
+    year: true,
+    month: true,
+    quantity: true,
+    unit: true,
+  })
+  .extend({ factorSeriesId: z.string().describe('Equal across the editions of the factor') })
+  .meta({ id: 'RecentEntry' })
+export type RecentEntry = z.infer<typeof recentEntrySchema>

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm'
 import type { Queryable, Transaction } from '../../db/client'
 import { periods, type PeriodRow } from '../../db/schema'
 import { DomainError, requireFound } from '../../lib/domain-error'
@@ -17,6 +17,20 @@ export async function getPeriodRow(
 ): Promise<PeriodRow> {
   const [period] = await selectPeriod(database, companyId, periodId)
   return requireFound(period, 'Period', periodId)
+}
+
+/** Returns the company's latest period that starts before `period`. */
+export async function findPreviousPeriodRow(
+  database: Queryable,
+  period: PeriodRow,
+): Promise<PeriodRow | undefined> {
+  const [previousPeriod] = await database
+    .select()
+    .from(periods)
+    .where(and(eq(periods.companyId, period.companyId), lt(periods.startDate, period.startDate)))
+    .orderBy(desc(periods.startDate))
+    .limit(1)
+  return previousPeriod
 }
 
 /**

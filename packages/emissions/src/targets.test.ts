@@ -1,0 +1,60 @@
+import { roundHalfUp } from './rounding'
+import { calculateReductionPercent, calculateTargetProgress, formatScopes } from './targets'
+
+const target = { baseYear: 2024, targetYear: 2028, reductionPercent: 40, scopes: [1, 2] }
+const buildYear = (year, co2eKg, isPartial = false) => ({
+  year,
+  isPartial,
+  scopes: [
+    { scope: 1, co2eKg },
+    { scope: 3, co2eKg: 5000 },
+  ],
+})
+
+it('calculates 525 t to 190 t as a reduction of 63.8%', () => {
+  expect(roundHalfUp(calculateReductionPercent(525_000, 190_000), 1)).toBe(63.8)
+})
+
+it("draws a straight path from the base year's covered scopes to the target", () => {
+  const { years } = calculateTargetProgress(target, [buildYear(2024, 1000)])
+
+  expect(years.map(({ pathCo2eKg }) => pathCo2eKg)).toEqual([1000, 900, 800, 700, 600])
+})
+
+it('keeps the path level after the target year', () => {
+  const { years } = calculateTargetProgress(target, [buildYear(2024, 1000), buildYear(2029, 500)])
+
+  expect(years.at(-1)).toMatchObject({ year: 2029, pathCo2eKg: 600 })
+})
+
+it('judges progress by the latest complete year', () => {
+  const yearTotals = [buildYear(2024, 1000), buildYear(2025, 950), buildYear(2026, 100, true)]
+
+  expect(calculateTargetProgress(target, yearTotals).status).toEqual({
+    year: 2025,
+    actualCo2eKg: 950,
+    pathCo2eKg: 900,
+    reductionPercent: 5,
+    isOnTrack: false,
+  })
+})
+
+it('gives no status against a partial base year', () => {
+  const yearTotals = [buildYear(2024, 500, true), buildYear(2025, 950)]
+
+  expect(calculateTargetProgress(target, yearTotals).status).toBeNull()
+})
+
+it('has no path while the base year has no entries', () => {
+  const progress = calculateTargetProgress(target, [buildYear(2025, 950)])
+
+  expect(progress).toMatchObject({ baseCo2eKg: null, targetCo2eKg: null, status: null })
+})
+
+it.each([
+  [[2], 'Scope 2'],
+  [[1, 2], 'Scopes 1 and 2'],
+  [[1, 2, 3], 'Scopes 1, 2 and 3'],
+])('formats scopes %j as "%s"', (scopes, expected) => {
+  expect(formatScopes(scopes)).toBe(expected)
+})

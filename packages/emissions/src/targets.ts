@@ -1,0 +1,118 @@
+import type { Scope } from './categories'
+import { sumValues, toReliablePrecision } from './rounding'
+
+export const MAX_TARGET_YEAR = 2100
+
+/** Years are reporting periods' `year` values. */
+export interface ReductionTarget {
+  baseYear: number
+  targetYear: number
+  reductionPercent: number
+  scopes: Scope[]
+}
+
+/** One reporting period's location-based emissions. A scope without entries is absent. */
+export interface YearTotal {
+  year: number
+  /** The period is unfinished, or holds fewer than 12 months. */
+  isPartial: boolean
+  scopes: { scope: Scope; co2eKg: number }[]
+}
+
+export interface TargetYear {
+  year: number
+  /** Null without entries in the target's scopes. */
+  actualCo2eKg: number | null
+  /** Null while the base year has no emissions. */
+  pathCo2eKg: number | null
+  isPartial: boolean
+}
+
+/** The latest complete year after the base year. */
+export interface TargetStatus {
+  year: number
+  actualCo2eKg: number
+  pathCo2eKg: number
+  /** Against the base year; negative for an increase. */
+  reductionPercent: number
+  isOnTrack: boolean
+}
+
+export interface TargetProgress {
+  target: ReductionTarget
+  baseCo2eKg: number | null
+  targetCo2eKg: number | null
+  /** Every year from the base year to the target year, or to the last year with entries if later. */
+  years: TargetYear[]
+  status: TargetStatus | null
+}
+
+export function calculateReductionPercent(baseCo2eKg: number, co2eKg: number): number {
+  return toReliablePrecision(((baseCo2eKg - co2eKg) / baseCo2eKg) * 100)
+}
+
+export function applyReduction(baseCo2eKg: number, reductionPercent: number): number {
+  return toReliablePrecision((baseCo2eKg * (100 - reductionPercent)) / 100)
+}
+
+/** Returns null if the year has no entries in any of `scopes`. */
+export function sumScopes(yearTotal: YearTotal | undefined, scopes: Scope[]): number | null {
+  const covered = yearTotal?.scopes.filter(({ scope }) => scopes.includes(scope)) ?? []
+  return covered.length > 0 ? sumValues(covered.map(({ co2eKg }) => co2eKg)) : null
+}
+
+/** Returns "Scope 1", "Scopes 1 and 2" or "Scopes 1, 2 and 3". */
+export function formatScopes(scopes: Scope[]): string {
+  if (scopes.length === 1) return `Scope ${scopes[0]}`
+  return `Scopes ${scopes.slice(0, -1).join(', ')} and ${scopes.at(-1)}`
+}
+
+/** The path is straight from the base year to the target year, and level after it. */
+function calculatePathCo2eKg(target: ReductionTarget, baseCo2eKg: number, year: number): number {
+  const elapsedShare = (year - target.baseYear) / (target.targetYear - target.baseYear)
+  return applyReduction(baseCo2eKg, target.reductionPercent * Math.min(elapsedShare, 1))
+}
+
+function findStatus([base, ...laterYears]: TargetYear[]): TargetStatus | null {
+  const latest = laterYears.filter((year) => year.actualCo2eKg !== null && !year.isPartial).at(-1)
+  if (!base?.actualCo2eKg || base.isPartial || !latest) return null
+
+  const { year, actualCo2eKg, pathCo2eKg } = latest
+  if (actualCo2eKg === null || pathCo2eKg === null) return null
+  return {
+    year,
+    actualCo2eKg,
+    pathCo2eKg,
+    reductionPercent: calculateReductionPercent(base.actualCo2eKg, actualCo2eKg),
+    isOnTrack: actualCo2eKg <= pathCo2eKg,
+  }
+}
+
+export function calculateTargetProgress(
+  target: ReductionTarget,
+  yearTotals: YearTotal[],
+): TargetProgress {
+  const { baseYear, targetYear, reductionPercent, scopes } = target
+  const totalsByYear = new Map(yearTotals.map((total) => [total.year, total]))
+  const baseCo2eKg = sumScopes(totalsByYear.get(baseYear), scopes) || null
+  const recordedYears = yearTotals.filter((total) => sumScopes(total, scopes) !== null)
+  const lastYear = Math.max(targetYear, ...recordedYears.map(({ year }) => year))
+
+  const years = Array.from({ length: lastYear - baseYear + 1 }, (_, index) => {
+    const year = baseYear + index
+    const total = totalsByYear.get(year)
+    return {
+      year,
+      actualCo2eKg: sumScopes(total, scopes),
+      pathCo2eKg: baseCo2eKg && calculatePathCo2eKg(target, baseCo2eKg, year),
+      isPartial: total?.isPartial ?? false,
+    }
+  })
+  return {
+    target,
+    baseCo2eKg,
+    targetCo2eKg: baseCo2eKg && applyReduction(baseCo2eKg, reductionPercent),
+    years,
+    status: findStatus(years),
+  }
+}
