@@ -4,6 +4,7 @@ CREATE TYPE "public"."category" AS ENUM('stationary_fuel', 'mobile_fuel', 'refri
 CREATE TYPE "public"."import_status" AS ENUM('blocked', 'ready', 'committed', 'undone');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'locked');--> statement-breakpoint
 CREATE TYPE "public"."standard" AS ENUM('GHG_PROTOCOL', 'ISO_14064_1');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('draft', 'submitted', 'approved', 'rejected', 'voided');--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -205,6 +206,45 @@ CREATE TABLE "periods" (
 	CONSTRAINT "periods_companyId_year_unique" UNIQUE("company_id","year")
 );
 --> statement-breakpoint
+CREATE TABLE "disclosures" (
+	"period_id" uuid PRIMARY KEY NOT NULL,
+	"content" jsonb NOT NULL,
+	"version" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_snapshots" (
+	"report_id" uuid PRIMARY KEY NOT NULL,
+	"content" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"period_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" "report_status" NOT NULL,
+	"standard" "standard" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"total_co2e_kg" numeric NOT NULL,
+	"summary" jsonb NOT NULL,
+	"period_revision" integer NOT NULL,
+	"comparisons_hash" text NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"pdf_key" text,
+	"generated_by" uuid NOT NULL,
+	"generated_at" timestamp with time zone NOT NULL,
+	"submitted_by" uuid,
+	"submitted_at" timestamp with time zone,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp with time zone,
+	"review_comment" text,
+	"signatories" jsonb,
+	"voided_by" uuid,
+	"voided_at" timestamp with time zone,
+	"void_reason" text,
+	CONSTRAINT "reports_periodId_version_unique" UNIQUE("period_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "reduction_targets" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"base_year" smallint NOT NULL,
@@ -269,6 +309,13 @@ ALTER TABLE "staged_entries" ADD CONSTRAINT "staged_entries_import_id_imports_id
 ALTER TABLE "photos" ADD CONSTRAINT "photos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_gwp_set_id_gwp_sets_id_fk" FOREIGN KEY ("gwp_set_id") REFERENCES "public"."gwp_sets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disclosures" ADD CONSTRAINT "disclosures_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_snapshots" ADD CONSTRAINT "report_snapshots_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_generated_by_users_id_fk" FOREIGN KEY ("generated_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_submitted_by_users_id_fk" FOREIGN KEY ("submitted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reviewed_by_users_id_fk" FOREIGN KEY ("reviewed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_voided_by_users_id_fk" FOREIGN KEY ("voided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reduction_targets" ADD CONSTRAINT "reduction_targets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_company_id_index" ON "memberships" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "audit_events_company_id_id_index" ON "audit_events" USING btree ("company_id","id");--> statement-breakpoint
@@ -290,6 +337,7 @@ CREATE INDEX "imports_period_id_fingerprint_index" ON "imports" USING btree ("pe
 CREATE INDEX "imports_expires_at_index" ON "imports" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX "staged_entries_import_id_index" ON "staged_entries" USING btree ("import_id");--> statement-breakpoint
 CREATE INDEX "photos_last_used_at_index" ON "photos" USING btree ("last_used_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_current_per_period" ON "reports" USING btree ("period_id") WHERE status in ('draft', 'submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "facility_month_totals_period_id_index" ON "facility_month_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
 CREATE INDEX "facility_totals_period_id_index" ON "facility_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
 CREATE INDEX "month_totals_period_id_index" ON "month_totals" USING btree ("period_id") WHERE entry_count = 0;

@@ -6,6 +6,8 @@ export const LIMITS = {
   noteLength: 500,
   commentLength: 2000,
   disclosureLength: 4000,
+  minBaseYear: 1990,
+  baseYearCo2eKg: 1e13,
   minPasswordLength: 12,
   maxPasswordLength: 200,
   quantity: 1e9,

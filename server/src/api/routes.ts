@@ -1,10 +1,12 @@
 import { authRoutes } from '../features/auth/auth-routes'
 import { dashboardRouter } from '../features/dashboard/dashboard-router'
+import { disclosuresRouter } from '../features/disclosures/disclosure-router'
 import { entryRouter } from '../features/entries/entry-router'
 import { facilityRouter } from '../features/facilities/facility-router'
 import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
 import { healthRoute } from '../features/health/health-routes'
 import { periodRouter } from '../features/periods/period-router'
+import { reportRouter } from '../features/reports/report-router'
 import { targetRouter } from '../features/targets/target-router'
 import { userRouter } from '../features/users/user-router'
 import type { HttpRoute } from './http-route'
@@ -12,11 +14,13 @@ import { createRouter } from './trpc'
 
 export const appRouter = createRouter({
   dashboard: dashboardRouter,
+  disclosures: disclosuresRouter,
   entry: entryRouter,
   facility: facilityRouter,
   factor: factorRouter,
   gwpSet: gwpSetRouter,
   period: periodRouter,
+  report: reportRouter,
   target: targetRouter,
   user: userRouter,
 })

@@ -1,5 +1,7 @@
 import { adminProcedure, createRouter, viewProcedure } from '../../api/trpc'
 import { createListSchema } from '../../lib/output-schemas'
+import { reopenPeriodSchema } from '../reports/report-schemas'
+import { reopenPeriod } from '../reports/report-service'
 import { createPeriodSchema, periodSchema, updatePeriodSchema } from './period-schemas'
 import { createPeriod, listPeriods, updatePeriod } from './period-service'
 
@@ -17,4 +19,9 @@ export const periodRouter = createRouter({
     .input(updatePeriodSchema)
     .output(periodSchema)
     .mutation(({ ctx, input }) => updatePeriod(ctx.database, ctx.actor, input)),
+
+  reopen: adminProcedure
+    .input(reopenPeriodSchema)
+    .output(periodSchema)
+    .mutation(({ ctx, input }) => reopenPeriod(ctx, ctx.actor, input)),
 })

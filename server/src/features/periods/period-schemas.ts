@@ -28,6 +28,10 @@ export const periodSchema = z
     startDate: z.string(),
     endDate: z.string(),
     status: z.enum(periodStatus.enumValues),
+    lockReason: z
+      .enum(['submitted', 'approved'])
+      .nullable()
+      .describe('The status of the report that locks the period'),
     gwpSetId: gwpSetIdSchema,
     entryCount: z.int(),
     totalCo2eKg: z.number(),

@@ -1,7 +1,7 @@
 import { findPeriodMonth, findPeriodProblem, type DateRange } from '@scopebook/emissions'
-import { and, desc, eq, getTableColumns, ne, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm'
 import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client'
-import { monthTotals, periods, type PeriodRow } from '../../db/schema'
+import { monthTotals, periods, reports, type PeriodRow } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { DomainError } from '../../lib/domain-error'
 import { appendAuditEvent } from '../audit/audit-service'
@@ -15,13 +15,18 @@ function selectPeriods(database: Queryable, condition: SQL): Promise<Period[]> {
   return database
     .select({
       ...getTableColumns(periods),
+      lockReason: sql<Period['lockReason']>`${reports.status}`,
       entryCount: sumColumn(monthTotals.entryCount),
       totalCo2eKg: sumColumn(monthTotals.co2eKg),
     })
     .from(periods)
     .leftJoin(monthTotals, eq(monthTotals.periodId, periods.id))
+    .leftJoin(
+      reports,
+      and(eq(reports.periodId, periods.id), inArray(reports.status, ['submitted', 'approved'])),
+    )
     .where(condition)
-    .groupBy(periods.id)
+    .groupBy(periods.id, reports.status)
     .orderBy(desc(periods.startDate))
 }
 
