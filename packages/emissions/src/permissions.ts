@@ -19,3 +19,18 @@ export function resolvePermissions(granted: Permissions): Permissions {
     isAdmin,
   }
 }
+
+/** Removing view also removes edit, delete and export, unless the same change grants one of them. */
+export function applyPermissionChanges(
+  current: Permissions,
+  changes: Partial<Permissions>,
+): Permissions {
+  const requested = { ...current, ...changes }
+  const isGranted = (permission: Permission) => requested[permission] && !current[permission]
+  const grantsMore = isGranted('canEdit') || isGranted('canDelete') || isGranted('canExport')
+  return resolvePermissions(
+    requested.canView || grantsMore
+      ? requested
+      : { ...requested, canEdit: false, canDelete: false, canExport: false },
+  )
+}

@@ -1,10 +1,12 @@
 import { authRoutes } from '../features/auth/auth-routes'
 import { dashboardRouter } from '../features/dashboard/dashboard-router'
 import { disclosuresRouter } from '../features/disclosures/disclosure-router'
+import { deletionRequestRouter } from '../features/deletion-requests/deletion-request-router'
 import { entryRouter } from '../features/entries/entry-router'
 import { facilityRouter } from '../features/facilities/facility-router'
 import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
 import { healthRoute } from '../features/health/health-routes'
+import { memberRouter } from '../features/members/member-router'
 import { periodRouter } from '../features/periods/period-router'
 import { reportRouter } from '../features/reports/report-router'
 import { targetRouter } from '../features/targets/target-router'
@@ -15,10 +17,12 @@ import { createRouter } from './trpc'
 export const appRouter = createRouter({
   dashboard: dashboardRouter,
   disclosures: disclosuresRouter,
+  deletionRequest: deletionRequestRouter,
   entry: entryRouter,
   facility: facilityRouter,
   factor: factorRouter,
   gwpSet: gwpSetRouter,
+  member: memberRouter,
   period: periodRouter,
   report: reportRouter,
   target: targetRouter,

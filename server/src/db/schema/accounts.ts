@@ -18,6 +18,8 @@ export const users = pgTable('users', {
   passwordHash: text().notNull(),
   status: userStatus().notNull().default('active'),
   createdAt: instant().notNull().defaultNow(),
+  /** Set when a deletion request is completed. The row remains as the author of past changes. */
+  erasedAt: instant(),
 })
 
 /** A user belongs to at most one company. A user without a row here is unlinked. */
@@ -38,3 +40,15 @@ export const memberships = pgTable(
   },
   (table) => [index().on(table.companyId)],
 )
+
+export const deletionRequestStatus = pgEnum('deletion_request_status', ['received', 'done'])
+
+export const deletionRequests = pgTable('deletion_requests', {
+  id: uuid().primaryKey().defaultRandom(),
+  userId: uuid()
+    .notNull()
+    .unique()
+    .references(() => users.id),
+  status: deletionRequestStatus().notNull().default('received'),
+  createdAt: instant().notNull().defaultNow(),
+})

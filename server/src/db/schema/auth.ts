@@ -25,6 +25,7 @@ export const signInAttempts = pgTable(
   'sign_in_attempts',
   {
     keyHash: text().primaryKey(),
+    emailHash: text().notNull(),
     attemptCount: integer().notNull(),
     expiresAt: instant().notNull(),
   },

@@ -1,6 +1,6 @@
 import { resolvePermissions, type Permissions } from '@scopebook/emissions'
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm'
-import type { Queryable } from '../../db/client'
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm'
+import type { Database, Queryable, Transaction } from '../../db/client'
 import { companies, memberships, tokenPairs, users } from '../../db/schema'
 import { DomainError } from '../../lib/domain-error'
 import { computeSha256 } from '../../lib/hash'
@@ -95,31 +95,60 @@ function authenticateRefreshToken(database: Queryable, refreshToken: string): Pr
   )
 }
 
+/**
+ * Whatever revokes a user's sessions updates the user's row first. Holding that row's lock while
+ * issuing tokens means that no sign-in or refresh in progress outlives the revocation.
+ */
+async function lockUserRow(transaction: Transaction, condition: SQL | undefined): Promise<boolean> {
+  const rows = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(condition)
+    .for('no key update')
+  return rows.length > 0
+}
+
+function createCredentialsError(): DomainError {
+  return new DomainError('INVALID_CREDENTIALS', 'The email or the password is wrong')
+}
+
 export async function signIn(
-  database: Queryable,
+  database: Database,
   { email, password, address }: { email: string; password: string; address: string },
   lifetimes: TokenLifetimes,
 ): Promise<SignInResult> {
   await countSignInAttempt(database, email, address)
   const [account] = await database.select().from(users).where(eq(users.email, email))
   const isPasswordCorrect = await verifyPassword(account?.passwordHash, password)
-  if (!account || !isPasswordCorrect) {
-    throw new DomainError('INVALID_CREDENTIALS', 'The email or the password is wrong')
-  }
-
+  if (!account || !isPasswordCorrect) throw createCredentialsError()
   await clearSignInAttempts(database, email, address)
   assertActive(account)
-  await deleteExpiredTokens(database, account.id)
-  const tokens = await issueTokens(database, account.id, lifetimes)
-  const { user } = await authenticateRefreshToken(database, tokens.refreshToken)
-  return { ...tokens, user }
+
+  return database.transaction(async (transaction) => {
+    const hasSamePassword = and(
+      eq(users.id, account.id),
+      eq(users.passwordHash, account.passwordHash),
+    )
+    if (!(await lockUserRow(transaction, hasSamePassword))) throw createCredentialsError()
+    await deleteExpiredTokens(transaction, account.id)
+    const tokens = await issueTokens(transaction, account.id, lifetimes)
+    const { user } = await authenticateRefreshToken(transaction, tokens.refreshToken)
+    return { ...tokens, user }
+  })
 }
 
-export async function refreshSession(
-  database: Queryable,
+export function refreshSession(
+  database: Database,
   refreshToken: string,
   lifetimes: TokenLifetimes,
 ): Promise<SignInResult> {
-  const { tokenPair, user } = await authenticateRefreshToken(database, refreshToken)
-  return { ...(await issueTokens(database, user.id, lifetimes, tokenPair)), user }
+  return database.transaction(async (transaction) => {
+    const ownerIds = transaction
+      .select({ userId: tokenPairs.userId })
+      .from(tokenPairs)
+      .where(eq(tokenPairs.refreshTokenHash, computeSha256(refreshToken)))
+    await lockUserRow(transaction, inArray(users.id, ownerIds))
+    const { tokenPair, user } = await authenticateRefreshToken(transaction, refreshToken)
+    return { ...(await issueTokens(transaction, user.id, lifetimes, tokenPair)), user }
+  })
 }

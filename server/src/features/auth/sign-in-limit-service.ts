@@ -30,6 +30,7 @@ export async function countSignInAttempt(
       .insert(signInAttempts)
       .values({
         keyHash,
+        emailHash: computeSha256(email),
         attemptCount: 1,
         expiresAt: sql`now() + make_interval(mins => ${SIGN_IN_WINDOW_MINUTES})`,
       })
@@ -57,4 +58,9 @@ export async function clearSignInAttempts(
   for (const { keyHash } of listCounters(email, address)) {
     await database.delete(signInAttempts).where(eq(signInAttempts.keyHash, keyHash))
   }
+}
+
+/** Clears the counters of `email` for every address. */
+export async function clearAllSignInAttempts(database: Queryable, email: string): Promise<void> {
+  await database.delete(signInAttempts).where(eq(signInAttempts.emailHash, computeSha256(email)))
 }

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm'
+import { eq, getTableColumns } from 'drizzle-orm'
 import { getOnlyRow, type Queryable, type Transaction } from '../../db/client'
-import { companies } from '../../db/schema'
+import { companies, memberships } from '../../db/schema'
 import { requireFound } from '../../lib/domain-error'
 
 export type Company = typeof companies.$inferSelect
@@ -10,6 +10,21 @@ export function createCompany(
   company: Pick<Company, 'name' | 'country'>,
 ): Promise<Company> {
   return database.insert(companies).values(company).returning().then(getOnlyRow)
+}
+
+export async function getCompany(database: Queryable, companyId: string): Promise<Company> {
+  const [company] = await database.select().from(companies).where(eq(companies.id, companyId))
+  return requireFound(company, 'Company', companyId)
+}
+
+export function listCompanies(database: Queryable): Promise<(Company & { memberCount: number })[]> {
+  return database
+    .select({
+      ...getTableColumns(companies),
+      memberCount: database.$count(memberships, eq(memberships.companyId, companies.id)),
+    })
+    .from(companies)
+    .orderBy(companies.name, companies.id)
 }
 
 /**

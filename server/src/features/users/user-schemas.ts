@@ -1,3 +1,4 @@
+import { LIMITS } from '@scopebook/emissions'
 import { z } from 'zod'
 import { userStatus } from '../../db/schema'
 import { permissionsSchema } from '../../lib/output-schemas'
@@ -16,3 +17,9 @@ export const currentUserSchema = z
   .meta({ id: 'CurrentUser' })
 
 export type CurrentUser = z.infer<typeof currentUserSchema>
+
+export const changePasswordSchema = z.object({
+  currentPassword: z.string().min(1).max(LIMITS.maxPasswordLength),
+  newPassword: z.string().min(LIMITS.minPasswordLength).max(LIMITS.maxPasswordLength),
+})
+export type ChangePasswordInput = z.infer<typeof changePasswordSchema>
