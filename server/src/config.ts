@@ -27,7 +27,9 @@ function parseEnvironment<Config>(
   schema: z.ZodType<Config>,
   environment: NodeJS.ProcessEnv,
 ): Config {
-  const result = schema.safeParse(environment)
+  // `PORT=` in an environment file means unset, not port 0.
+  const variables = Object.entries(environment).filter(([, value]) => value !== '')
+  const result = schema.safeParse(Object.fromEntries(variables))
   if (!result.success) throw new Error(`Invalid configuration\n${z.prettifyError(result.error)}`)
   return result.data
 }

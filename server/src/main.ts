@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
 import http from 'node:http'
 import https from 'node:https'
@@ -30,6 +31,7 @@ await runEntryPoint(async () => {
         )
       : http.createServer(app)
 
-  server.listen(config.PORT, () => logger.info({ address: server.address() }, 'Listening'))
+  await once(server.listen(config.PORT), 'listening')
   shutDownOnSignal(server, database, logger)
+  logger.info({ address: server.address() }, 'Listening')
 })
