@@ -1,3 +1,4 @@
+CREATE TYPE "public"."deletion_request_status" AS ENUM('received', 'done');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('active', 'disabled');--> statement-breakpoint
 CREATE TYPE "public"."facility_type" AS ENUM('office', 'plant', 'warehouse', 'store', 'other');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('stationary_fuel', 'mobile_fuel', 'refrigerants', 'process_emissions', 'electricity', 'heating_cooling', 'flights', 'business_travel', 'waste', 'commuting', 'freight', 'purchased_goods', 'water', 'upstream_energy', 'sold_products');--> statement-breakpoint
@@ -10,6 +11,14 @@ CREATE TABLE "companies" (
 	"name" text NOT NULL,
 	"country" text NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"status" "deletion_request_status" DEFAULT 'received' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "deletion_requests_userId_unique" UNIQUE("user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -29,6 +38,7 @@ CREATE TABLE "users" (
 	"password_hash" text NOT NULL,
 	"status" "user_status" DEFAULT 'active' NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"erased_at" timestamp with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -46,6 +56,7 @@ CREATE TABLE "audit_events" (
 --> statement-breakpoint
 CREATE TABLE "sign_in_attempts" (
 	"key_hash" text PRIMARY KEY NOT NULL,
+	"email_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
@@ -289,6 +300,7 @@ CREATE TABLE "month_totals" (
 	CONSTRAINT "month_totals_period_id_month_scope_category_pk" PRIMARY KEY("period_id","month","scope","category")
 );
 --> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
