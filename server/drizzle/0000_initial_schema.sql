@@ -74,6 +74,33 @@ CREATE TABLE "token_pairs" (
 	CONSTRAINT "token_pairs_refreshTokenHash_unique" UNIQUE("refresh_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "findings" (
+	"period_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"category" "category" NOT NULL,
+	"id" text NOT NULL,
+	"kind" text NOT NULL,
+	"month_ordinal" integer NOT NULL,
+	"factor_id" text NOT NULL,
+	"details" jsonb NOT NULL,
+	CONSTRAINT "findings_period_id_id_pk" PRIMARY KEY("period_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "no_activity_marks" (
+	"period_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"category" "category" NOT NULL,
+	"year" smallint NOT NULL,
+	"month" smallint NOT NULL,
+	CONSTRAINT "no_activity_marks_pk" PRIMARY KEY("period_id","facility_id","category","year","month")
+);
+--> statement-breakpoint
+CREATE TABLE "stale_series" (
+	"period_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"category" "category" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL
@@ -304,6 +331,8 @@ ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_activity_marks" ADD CONSTRAINT "no_activity_marks_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "no_activity_marks" ADD CONSTRAINT "no_activity_marks_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +364,8 @@ CREATE INDEX "audit_events_subject_id_id_index" ON "audit_events" USING btree ("
 CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_user_id_index" ON "token_pairs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "findings_period_id_facility_id_category_index" ON "findings" USING btree ("period_id","facility_id","category");--> statement-breakpoint
+CREATE INDEX "stale_series_period_id_index" ON "stale_series" USING btree ("period_id");--> statement-breakpoint
 CREATE INDEX "entries_period_id_year_month_sequence_index" ON "entries" USING btree ("period_id","year","month","sequence");--> statement-breakpoint
 CREATE INDEX "entries_period_id_co2e_kg_sequence_index" ON "entries" USING btree ("period_id","co2e_kg","sequence");--> statement-breakpoint
 CREATE INDEX "entries_period_id_sequence_index" ON "entries" USING btree ("period_id","sequence");--> statement-breakpoint

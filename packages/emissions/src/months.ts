@@ -77,8 +77,16 @@ export function toMonthOrdinal({ year, month }: YearMonth): number {
   return year * 12 + month - 1
 }
 
-/** Returns the period's months that are over at `now`. A month ends at midnight UTC. */
+export function fromMonthOrdinal(ordinal: number): YearMonth {
+  return { year: Math.floor(ordinal / 12), month: (ordinal % 12) + 1 }
+}
+
+/** In UTC, so that every server process agrees on when a month ends. */
+export function getCurrentMonth(now: Date): YearMonth {
+  return { year: now.getUTCFullYear(), month: now.getUTCMonth() + 1 }
+}
+
 export function listEndedMonths(range: DateRange, now: Date): YearMonth[] {
-  const currentOrdinal = toMonthOrdinal(parseIsoDate(now.toISOString()))
+  const currentOrdinal = toMonthOrdinal(getCurrentMonth(now))
   return listPeriodMonths(range).filter((yearMonth) => toMonthOrdinal(yearMonth) < currentOrdinal)
 }

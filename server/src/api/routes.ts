@@ -1,4 +1,5 @@
 import { authRoutes } from '../features/auth/auth-routes'
+import { checkRouter } from '../features/checks/check-router'
 import { dashboardRouter } from '../features/dashboard/dashboard-router'
 import { disclosuresRouter } from '../features/disclosures/disclosure-router'
 import { deletionRequestRouter } from '../features/deletion-requests/deletion-request-router'
@@ -15,6 +16,7 @@ import type { HttpRoute } from './http-route'
 import { createRouter } from './trpc'
 
 export const appRouter = createRouter({
+  check: checkRouter,
   dashboard: dashboardRouter,
   disclosures: disclosuresRouter,
   deletionRequest: deletionRequestRouter,

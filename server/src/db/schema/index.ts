@@ -1,6 +1,7 @@
 export * from './accounts'
 export * from './audit'
 export * from './auth'
+export * from './checks'
 export * from './entries'
 export * from './facilities'
 export * from './factors'

@@ -7,6 +7,7 @@ import {
   type DateRange,
   type EmissionFactor,
   type GwpSet,
+  type YearMonth,
 } from '@scopebook/emissions'
 import type { EntryRow } from '../../db/schema'
 import { DomainError } from '../../lib/domain-error'
@@ -46,12 +47,7 @@ function assertValidInstrument(
   }
 }
 
-/** Checks the user's fields against the period and the factor, and derives every stored figure. */
-export function deriveEntryValues(
-  fields: EntryFields,
-  { period, factor, gwpSet }: { period: DateRange; factor: EmissionFactor; gwpSet: GwpSet },
-): EntryValues {
-  const { facilityId, month, unit, note, photoKeys, isEstimated, marketInstrument } = fields
+export function requirePeriodMonth(period: DateRange, month: number): YearMonth {
   const periodMonth = findPeriodMonth(period, month)
   if (!periodMonth) {
     throw new DomainError(
@@ -60,6 +56,16 @@ export function deriveEntryValues(
       { month },
     )
   }
+  return periodMonth
+}
+
+/** Checks the user's fields against the period and the factor, and derives every stored figure. */
+export function deriveEntryValues(
+  fields: EntryFields,
+  { period, factor, gwpSet }: { period: DateRange; factor: EmissionFactor; gwpSet: GwpSet },
+): EntryValues {
+  const { facilityId, month, unit, note, photoKeys, isEstimated, marketInstrument } = fields
+  const periodMonth = requirePeriodMonth(period, month)
 
   const quantity = toReliablePrecision(fields.quantity)
   const convertedQuantity = convertQuantity(quantity, unit, factor)

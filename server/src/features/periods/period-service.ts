@@ -5,11 +5,14 @@ import { monthTotals, periods, reports, type PeriodRow } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { DomainError } from '../../lib/domain-error'
 import { appendAuditEvent } from '../audit/audit-service'
+import { markCompanySeriesStale } from '../checks/stale-series-service'
 import { lockCompany } from '../companies/company-service'
 import { recalculateEntries } from '../entries/recalculation-service'
 import { getPeriodTotals, sumColumn } from '../totals/totals-service'
 import { assertPeriodOpen, incrementCompanyRevisions, lockPeriodRow } from './period-access-service'
 import type { CreatePeriodInput, Period, UpdatePeriodInput } from './period-schemas'
+
+const CALENDAR_FIELDS = ['year', 'startDate', 'endDate'] as const
 
 function selectPeriods(database: Queryable, condition: SQL): Promise<Period[]> {
   return database
@@ -131,6 +134,9 @@ export function updatePeriod(
       .returning()
       .then(getOnlyRow)
     if (after.gwpSetId !== before.gwpSetId) await recalculateEntries(transaction, actor, after)
+    if (CALENDAR_FIELDS.some((field) => after[field] !== before[field])) {
+      await markCompanySeriesStale(transaction, actor.companyId)
+    }
     await appendAuditEvent(transaction, actor, {
       subjectType: 'period',
       subjectId: id,

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import type { Transaction } from '../../db/client'
 import { entries, facilityMonthTotals, facilityTotals, monthTotals } from '../../db/schema'
+import { buildStaleSeriesInsert } from '../checks/stale-series-service'
 
 const ROLLUPS = [
   { table: facilityMonthTotals, keyColumns: 'period_id, facility_id, month, scope, category' },
@@ -39,7 +40,7 @@ async function applyDelta(
       where ${and(eq(entries.periodId, periodId), entryCondition)}
       group by period_id, facility_id, month, scope, category
     ), ${sql.join(ROLLUPS.map(buildUpsert), sql`, `)}
-    select 1`)
+    ${buildStaleSeriesInsert(periodId, sql`delta`)}`)
 }
 
 /** Call after inserting or updating the matching entries, with the period row locked. */

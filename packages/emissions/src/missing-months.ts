@@ -1,0 +1,52 @@
+import {
+  findLargestUsage,
+  isSameMonth,
+  SERIES_PATTERNS,
+  type FactorUsage,
+  type SeriesPattern,
+} from './activity-series'
+import type { Category } from './categories'
+import type { YearMonth } from './months'
+
+const MIN_RECORDED_MONTH_COUNTS: Record<SeriesPattern, number> = {
+  steady: 3,
+  seasonal: 3,
+  occasional: 6,
+}
+/** Above the share that a series billed every second month reaches. */
+const MIN_RECORDED_SHARE = 2 / 3
+
+export interface MissingMonth extends YearMonth {
+  /** The largest source of the nearest earlier recorded month, or else of the first one. */
+  reference: FactorUsage
+}
+
+/**
+ * Returns the months without entries of a regular series, future months included.
+ * `usages` are one facility's in one category.
+ */
+export function listMissingMonths(
+  category: Category,
+  periodMonths: YearMonth[],
+  usages: FactorUsage[],
+): MissingMonth[] {
+  const largestUsages = periodMonths.map((month) =>
+    findLargestUsage(usages.filter((usage) => isSameMonth(usage, month))),
+  )
+  const recordedFlags = largestUsages.map((usage) => usage !== undefined)
+  const recordedCount = recordedFlags.filter(Boolean).length
+  const firstIndex = recordedFlags.indexOf(true)
+  const isRegularFrom = (startIndex: number) =>
+    recordedCount / (recordedFlags.lastIndexOf(true) - startIndex + 1) >= MIN_RECORDED_SHARE
+
+  const minRecordedCount = MIN_RECORDED_MONTH_COUNTS[SERIES_PATTERNS[category]]
+  if (recordedCount < minRecordedCount || !isRegularFrom(firstIndex)) return []
+
+  // A series that starts well into the period is a new source, not one with a gap.
+  const startIndex = isRegularFrom(0) ? 0 : firstIndex
+  return periodMonths.flatMap((month, index) => {
+    if (index < startIndex || recordedFlags[index]) return []
+    const reference = largestUsages[Math.max(recordedFlags.lastIndexOf(true, index), firstIndex)]
+    return reference ? [{ ...month, reference }] : []
+  })
+}

@@ -1,0 +1,60 @@
+import { findUnusualCandidate } from '@scopebook/emissions'
+import { and, eq, ne } from 'drizzle-orm'
+import type { Queryable } from '../../db/client'
+import { entries } from '../../db/schema'
+import type { Actor } from '../../lib/actor'
+import { deriveEntryValues } from '../entries/entry-values'
+import { getFacilityRow } from '../facilities/facility-service'
+import { getFactor } from '../factors/factor-service'
+import { getGwpSet } from '../factors/library-service'
+import { getPeriodRow } from '../periods/period-access-service'
+import type { Candidate, CandidateCheck } from './check-schemas'
+import { listComparedPeriodIds, listFactorUsages } from './series-service'
+
+/** Checks an entry before it is saved. Nothing is stored. */
+export async function checkCandidate(
+  database: Queryable,
+  { companyId }: Actor,
+  candidate: Candidate,
+): Promise<CandidateCheck> {
+  const { id, periodId, facilityId, factorId } = candidate
+  const period = await getPeriodRow(database, companyId, periodId)
+  await getFacilityRow(database, companyId, facilityId)
+  const factor = await getFactor(database, companyId, factorId)
+  const gwpSet = await getGwpSet(database, period.gwpSetId)
+  const { category, year, month, quantity, unit, convertedQuantity, co2eKg } = deriveEntryValues(
+    { ...candidate, note: '', photoKeys: [], isEstimated: false, marketInstrument: null },
+    { period, factor, gwpSet },
+  )
+
+  const periodIds = await listComparedPeriodIds(database, period)
+  const storedUsages = await listFactorUsages(database, periodIds, [{ facilityId, category }], id)
+  const candidateUsage = {
+    year,
+    month,
+    factorId,
+    factorSeriesId: factor.seriesId,
+    unit: factor.activityUnit,
+    quantity: convertedQuantity,
+    minQuantity: convertedQuantity,
+    maxQuantity: convertedQuantity,
+    co2eKg,
+  }
+  const duplicateCount = await database.$count(
+    entries,
+    and(
+      eq(entries.facilityId, facilityId),
+      eq(entries.periodId, periodId),
+      eq(entries.category, category),
+      eq(entries.factorId, factorId),
+      eq(entries.month, month),
+      eq(entries.quantity, quantity),
+      eq(entries.unit, unit),
+      id ? ne(entries.id, id) : undefined,
+    ),
+  )
+  return {
+    unusualAmount: findUnusualCandidate(category, candidateUsage, storedUsages),
+    duplicateCount,
+  }
+}
