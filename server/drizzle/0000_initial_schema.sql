@@ -51,6 +51,7 @@ CREATE TABLE "audit_events" (
 	"action" text NOT NULL,
 	"before" jsonb,
 	"after" jsonb,
+	"is_bulk" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -359,7 +360,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reviewed_by_users_id_fk" FOREIGN K
 ALTER TABLE "reports" ADD CONSTRAINT "reports_voided_by_users_id_fk" FOREIGN KEY ("voided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reduction_targets" ADD CONSTRAINT "reduction_targets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "memberships_company_id_index" ON "memberships" USING btree ("company_id");--> statement-breakpoint
-CREATE INDEX "audit_events_company_id_id_index" ON "audit_events" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "audit_events_company_id_id_index" ON "audit_events" USING btree ("company_id","id") WHERE not is_bulk;--> statement-breakpoint
+CREATE INDEX "audit_events_company_id_subject_type_id_index" ON "audit_events" USING btree ("company_id","subject_type","id") WHERE not is_bulk;--> statement-breakpoint
+CREATE INDEX "audit_events_deletions_index" ON "audit_events" USING btree ("company_id","id") WHERE not is_bulk and action = 'deleted';--> statement-breakpoint
 CREATE INDEX "audit_events_subject_id_id_index" ON "audit_events" USING btree ("subject_id","id");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_expires_at_index" ON "sign_in_attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { auditRouter } from '../features/audit/audit-router'
 import { authRoutes } from '../features/auth/auth-routes'
 import { checkRouter } from '../features/checks/check-router'
 import { dashboardRouter } from '../features/dashboard/dashboard-router'
@@ -16,6 +17,7 @@ import type { HttpRoute } from './http-route'
 import { createRouter } from './trpc'
 
 export const appRouter = createRouter({
+  audit: auditRouter,
   check: checkRouter,
   dashboard: dashboardRouter,
   disclosures: disclosuresRouter,

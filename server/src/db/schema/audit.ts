@@ -1,4 +1,5 @@
-import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from './columns'
 
 export const AUDIT_SUBJECT_TYPES = [
@@ -44,7 +45,20 @@ export const auditEvents = pgTable(
     action: text().$type<AuditAction>().notNull(),
     before: jsonb().$type<object>(),
     after: jsonb().$type<object>(),
+    /** One of the many entry events of an import or a recalculation, which the activity log omits. */
+    isBulk: boolean().notNull().default(false),
     createdAt: instant().notNull().defaultNow(),
   },
-  (table) => [index().on(table.companyId, table.id), index().on(table.subjectId, table.id)],
+  (table) => [
+    index()
+      .on(table.companyId, table.id)
+      .where(sql`not is_bulk`),
+    index()
+      .on(table.companyId, table.subjectType, table.id)
+      .where(sql`not is_bulk`),
+    index('audit_events_deletions_index')
+      .on(table.companyId, table.id)
+      .where(sql`not is_bulk and action = 'deleted'`),
+    index().on(table.subjectId, table.id),
+  ],
 )

@@ -43,7 +43,9 @@ export async function appendEntryAuditEvents(
 ): Promise<void> {
   const stateColumn = sql.identifier(action === 'created' ? 'after' : 'before')
   await transaction.execute(sql`
-    insert into ${auditEvents} (company_id, actor_id, subject_type, subject_id, action, ${stateColumn})
-    select ${entries.companyId}, ${actor.userId}, 'entry', ${entries.id}, ${action}, ${auditStateSql}
+    insert into ${auditEvents}
+      (company_id, actor_id, subject_type, subject_id, action, ${stateColumn}, is_bulk)
+    select ${entries.companyId}, ${actor.userId}, 'entry', ${entries.id}, ${action}, ${auditStateSql},
+      exists (select from ${entries} where ${entryCondition} offset 1)
     from ${entries} where ${entryCondition} order by ${entries.sequence}`)
 }

@@ -44,8 +44,10 @@ async function recalculateBatch(
         gwp_set_id = ${gwpSet.id}
       from change where change.id = ${entries.id}
     )
-    insert into ${auditEvents} (company_id, actor_id, subject_type, subject_id, action, before, after)
-    select ${actor.companyId}, ${actor.userId}, 'entry', id, 'recalculated', before, before || figures
+    insert into ${auditEvents}
+      (company_id, actor_id, subject_type, subject_id, action, before, after, is_bulk)
+    select ${actor.companyId}, ${actor.userId}, 'entry', id, 'recalculated',
+      before, before || figures, true
     from change`)
 }
 
