@@ -1,6 +1,7 @@
 import { Command } from 'commander'
 import { runEntryPoint } from '../lib/process-lifecycle'
 import { addCompanyCommands } from './company-commands'
+import { addDeletionRequestCommands } from './deletion-request-commands'
 import { addUserCommands } from './user-commands'
 
 const program = new Command('scopebook')
@@ -12,6 +13,7 @@ const program = new Command('scopebook')
 
 addCompanyCommands(program)
 addUserCommands(program)
+addDeletionRequestCommands(program)
 
 await runEntryPoint(async () => {
   await program.parseAsync()

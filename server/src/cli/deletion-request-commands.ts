@@ -1,0 +1,51 @@
+import { Option, type Command } from 'commander'
+import { readStorageConfig } from '../config'
+import { deletionRequestStatus } from '../db/schema'
+import type { DeletionRequest } from '../features/deletion-requests/deletion-request-schemas'
+import {
+  createDeletionRequest,
+  listDeletionRequests,
+} from '../features/deletion-requests/deletion-request-service'
+import { completeDeletionRequest } from '../features/deletion-requests/erasure-service'
+import { getAccount } from '../features/users/account-service'
+import { createFileStore } from '../lib/file-store'
+import { createAction, createEmailOption, parseId } from './command-helpers'
+
+export function addDeletionRequestCommands(program: Command): void {
+  program.commandsGroup('Deletion requests:')
+
+  program
+    .command('list-deletion-requests')
+    .description('list the deletion requests, oldest first')
+    .addOption(
+      new Option('--status <status>', 'list only this status').choices(
+        deletionRequestStatus.enumValues,
+      ),
+    )
+    .action(
+      createAction(async (database, { status }: Partial<Pick<DeletionRequest, 'status'>>) => ({
+        items: await listDeletionRequests(database, status),
+      })),
+    )
+
+  program
+    .command('create-deletion-request')
+    .description('record a request for a user who cannot sign in')
+    .addOption(createEmailOption())
+    .action(
+      createAction(async (database, { email }: { email: string }) =>
+        createDeletionRequest(database, (await getAccount(database, email)).id),
+      ),
+    )
+
+  program
+    .command('complete-deletion-request')
+    .description("erase the user's name and e-mail irreversibly; also reads MEDIA_DIRECTORY")
+    .requiredOption('--id <id>', "the request's id, from list-deletion-requests", parseId)
+    .action(
+      createAction((database, { id }: { id: string }) => {
+        const fileStore = createFileStore(readStorageConfig(process.env).MEDIA_DIRECTORY)
+        return completeDeletionRequest({ database, fileStore }, id)
+      }),
+    )
+}
