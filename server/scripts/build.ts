@@ -6,7 +6,12 @@ const OUTPUT_DIRECTORY = 'dist'
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true })
 await build({
-  entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts', cli: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    migrate: 'src/migrate.ts',
+    cli: 'src/cli/main.ts',
+    'import-worker': 'src/features/imports/import-worker.ts',
+  },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   // `dependencies` are installed in production. Everything else, packages/emissions included, is bundled.

@@ -5,9 +5,12 @@ import { dashboardRouter } from '../features/dashboard/dashboard-router'
 import { disclosuresRouter } from '../features/disclosures/disclosure-router'
 import { deletionRequestRouter } from '../features/deletion-requests/deletion-request-router'
 import { entryRouter } from '../features/entries/entry-router'
+import { exportRoute } from '../features/exports/export-routes'
 import { facilityRouter } from '../features/facilities/facility-router'
 import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
 import { healthRoute } from '../features/health/health-routes'
+import { importRouter } from '../features/imports/import-router'
+import { importRoutes } from '../features/imports/import-routes'
 import { memberRouter } from '../features/members/member-router'
 import { periodRouter } from '../features/periods/period-router'
 import { reportRouter } from '../features/reports/report-router'
@@ -26,6 +29,7 @@ export const appRouter = createRouter({
   facility: facilityRouter,
   factor: factorRouter,
   gwpSet: gwpSetRouter,
+  import: importRouter,
   member: memberRouter,
   period: periodRouter,
   report: reportRouter,
@@ -33,4 +37,4 @@ export const appRouter = createRouter({
   user: userRouter,
 })
 
-export const httpRoutes: HttpRoute[] = [healthRoute, ...authRoutes]
+export const httpRoutes: HttpRoute[] = [healthRoute, ...authRoutes, exportRoute, ...importRoutes]

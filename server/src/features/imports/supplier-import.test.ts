@@ -1,0 +1,141 @@
+import { expect, test } from 'vitest'
+import { buildDirectFactorInput, createTestCompany } from '../../../test/fixtures'
+import { buildXlsx, uploadFile } from '../../../test/spreadsheets'
+import { startTestServer } from '../../../test/test-server'
+
+const server = await startTestServer()
+const { admin, period, facility } = await createTestCompany(server)
+const createFactor = (unit) =>
+  admin.mutate('factor.create', buildDirectFactorInput('stationary_fuel', unit, 2))
+const factors = {
+  kWh: await createFactor('kWh'),
+  m3: await createFactor('m3'),
+  US_gallon: await createFactor('US_gallon'),
+}
+
+/** Each reading appears in two units. */
+const METER_FILE = `\uFEFFDatum;Uur;Meter;Volume;Eenheid
+30-01-2025;06:00;="0012";;kWh
+30-01-2025;06:00;="0012";;m³
+30-01-2025;07:00;="0012";5,445;kWh
+30-01-2025;07:00;="0012";0,495;m³
+31-01-2025;08:00;="0012";1,100;kWh
+31-01-2025;08:00;="0012";0,100;m³
+01-02-2025;09:00;="0012";0,000;kWh
+02-02-2025;09:00;="0012";2,200;kWh`
+const METER_COLUMNS = { dateColumn: 'Datum', quantityColumn: 'Volume', unitColumn: 'Eenheid' }
+
+const FUEL_LOG = `vehicle,  odometer, gallons, filled_on
+"van",1300.0,20.1,2025-07-20
+"van",1000.0,10.2,2025-07-07
+"van",700.0,15,2024-12-30`
+const FUEL_COLUMNS = { dateColumn: 'filled_on', quantityColumn: 'gallons' }
+
+function previewFile(content, unit, mapping) {
+  const target = { facilityId: facility.id, factorId: factors[unit].id }
+  return uploadFile(admin, period.id, content, { ...target, ...mapping })
+}
+
+test('without a mapping, the columns are asked for and suggested', async () => {
+  const { questions } = await uploadFile(admin, period.id, METER_FILE)
+
+  expect(questions).toMatchObject([
+    { type: 'columns', sheets: [{ rowCount: 8, suggestion: METER_COLUMNS }] },
+  ])
+})
+
+test("rows in the factor's unit are summed per month", async () => {
+  expect(await previewFile(METER_FILE, 'kWh', METER_COLUMNS)).toMatchObject({
+    rowCount: 3,
+    totalCo2eKg: 17.49,
+    entries: [
+      { month: 1, quantity: 6.545, unit: 'kWh' },
+      { month: 2, quantity: 2.2, unit: 'kWh' },
+    ],
+  })
+})
+
+test('every other row is counted by reason', async () => {
+  const { leftOut } = await previewFile(METER_FILE, 'kWh', METER_COLUMNS)
+
+  expect(leftOut).toEqual([
+    { reason: 'blank', rowCount: 2, firstRows: [2, 3] },
+    { reason: 'other_unit', rowCount: 2, firstRows: [5, 7] },
+    { reason: 'zero', rowCount: 1, firstRows: [8] },
+  ])
+})
+
+test('two units are not added together when the unit column is not mapped', async () => {
+  const { entries } = await previewFile(METER_FILE, 'm3', { ...METER_COLUMNS, unitColumn: null })
+
+  expect(entries).toMatchObject([{ month: 1, quantity: 0.595, unit: 'm3' }])
+})
+
+test('a file with no unit column gives only the rows of the period', async () => {
+  expect(await previewFile(FUEL_LOG, 'US_gallon', FUEL_COLUMNS)).toMatchObject({
+    entries: [{ month: 7, quantity: 30.3, unit: 'US_gallon' }],
+    leftOut: [{ reason: 'outside_period', rowCount: 1 }],
+  })
+})
+
+test("a header that names another unit than the factor's is a problem", async () => {
+  const { errors } = await previewFile(FUEL_LOG, 'kWh', FUEL_COLUMNS)
+
+  expect(errors).toMatchObject([{ row: 1, cause: expect.stringContaining('is in US gal') }])
+})
+
+test('title rows and a totals row are not summed', async () => {
+  const file =
+    'Customer;4711\nPrinted;01.04.2025;Page;1\n\nDate;Use;Site;Tariff;Meter\n15.03.2025;1,5;A;B;C\n16.03.2025;2;A;B;C\nTotal;3,5'
+
+  expect(
+    await previewFile(file, 'kWh', { dateColumn: 'date', quantityColumn: 'USE' }),
+  ).toMatchObject({
+    entries: [{ quantity: 3.5 }],
+    leftOut: [{ reason: 'total_or_heading', rowCount: 1 }],
+  })
+})
+
+test('a bad first row is a problem, not a title', async () => {
+  const file = 'Date,Use\nsoon,5\n2025-03-01,6'
+  const { errors } = await previewFile(file, 'kWh', { dateColumn: 'Date', quantityColumn: 'Use' })
+
+  expect(errors).toMatchObject([{ row: 2, column: 'Date' }])
+})
+
+test('a file with no header has lettered columns', async () => {
+  const mapping = { dateColumn: 'Column A', quantityColumn: 'Column B' }
+
+  expect(await previewFile('2025-03-01,5\n2025-03-02,6', 'kWh', mapping)).toMatchObject({
+    entries: [{ quantity: 11 }],
+  })
+})
+
+test('the chosen sheet of a workbook is read', async () => {
+  const buildRows = (quantity) => [
+    ['Day', 'Use'],
+    [new Date('2025-03-31T23:00Z'), quantity],
+  ]
+  const workbook = await buildXlsx({ Gas: buildRows(5), Power: buildRows(7) })
+  const mapping = { sheet: 'Power', dateColumn: 'Day', quantityColumn: 'Use' }
+
+  expect((await previewFile(workbook, 'kWh', mapping)).entries).toMatchObject([
+    { month: 3, quantity: 7 },
+  ])
+})
+
+test('the same file with another factor is not a duplicate', async () => {
+  const { id } = await previewFile(METER_FILE, 'kWh', METER_COLUMNS)
+  await admin.mutate('import.commit', { importId: id })
+
+  expect(await previewFile(METER_FILE, 'm3', METER_COLUMNS)).toMatchObject({ duplicateOf: null })
+})
+
+test.each(['facility', 'factor'])("another company's %s is not found", async (recordType) => {
+  const other = await createTestCompany(server)
+  const mapping = { ...METER_COLUMNS, [`${recordType}Id`]: other[recordType].id }
+
+  await expect(previewFile(METER_FILE, 'kWh', mapping)).rejects.toMatchObject({
+    errorCode: 'NOT_FOUND',
+  })
+})
