@@ -84,6 +84,21 @@ describe('the activity log', () => {
     ])
   })
 
+  it('lists an import as one event', async () => {
+    const rows = [1, 2].map((month) => `${company.facility.name},2025-0${month},Test diesel,100,L`)
+    const file = Buffer.from(['Facility,Month,Factor,Quantity,Unit', ...rows].join('\n'))
+    const { body: preview } = await company.admin
+      .post('/imports')
+      .field('periodId', company.period.id)
+      .attach('file', file, 'fuel.csv')
+    await company.admin.mutate('import.commit', { importId: preview.id })
+
+    expect(await listActivity({ limit: 2 })).toMatchObject([
+      { subjectType: 'import', after: { fileName: 'fuel.csv', entryCount: 2 } },
+      { subjectType: 'factor' },
+    ])
+  })
+
   it('lists a no-activity mark', async () => {
     const ids = { periodId: company.period.id, facilityId: company.facility.id }
     await company.admin.mutate('check.markNoActivity', { ...ids, category: 'waste', month: 7 })

@@ -65,6 +65,7 @@ export const auditStateSchema = z
     ...permissionsSchema.shape,
     fileName: z.string(),
     entryCount: z.int(),
+    keptEntryCount: z.int(),
     baseYear: z.int().nullable(),
     targetYear: z.int(),
     reductionPercent: z.number(),

@@ -25,6 +25,9 @@ import {
 /** Bounds the time for which the rules occupy the event loop after a large import. */
 const SERIES_BATCH_SIZE = 100
 
+/** The last queued refresh of each period in this process. */
+const pendingRefreshes = new Map<string, Promise<unknown>>()
+
 interface NewFinding extends SeriesKey, YearMonth {
   factorId: string
   details: FindingDetails
@@ -108,11 +111,7 @@ async function recomputeSeries(
       "monthOrdinal" integer, "factorId" text, details jsonb)`)
 }
 
-/**
- * Recomputes the findings of the series that changed since the last read. It takes no period row
- * lock, so it never delays an entry write.
- */
-export async function refreshFindings(
+async function recomputeStaleSeries(
   database: Database,
   companyId: string,
   { periodId, facilityId }: FindingFilter,
@@ -141,4 +140,26 @@ export async function refreshFindings(
       await recomputeSeries(transaction, period, keys.slice(start, start + SERIES_BATCH_SIZE))
     }
   })
+}
+
+/**
+ * Recomputes the findings of the series that changed since the last read. It takes no period row
+ * lock, so it never delays an entry write. Requests for one period queue here rather than on the
+ * advisory lock, where each would hold a pooled connection during a long recomputation.
+ */
+export async function refreshFindings(
+  database: Database,
+  companyId: string,
+  filter: FindingFilter,
+): Promise<void> {
+  const { periodId } = filter
+  const refresh = Promise.allSettled([pendingRefreshes.get(periodId)]).then(() =>
+    recomputeStaleSeries(database, companyId, filter),
+  )
+  pendingRefreshes.set(periodId, refresh)
+  try {
+    await refresh
+  } finally {
+    if (pendingRefreshes.get(periodId) === refresh) pendingRefreshes.delete(periodId)
+  }
 }

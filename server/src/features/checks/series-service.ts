@@ -22,9 +22,12 @@ export function buildSeriesCondition(
   keys: SeriesKey[],
 ): SQL {
   const facilityIds = sql.param(keys.map(({ facilityId }) => facilityId))
+  const distinctFacilityIds = sql.param([...new Set(keys.map(({ facilityId }) => facilityId))])
   const categories = sql.param(keys.map(({ category }) => category))
-  return sql`(${table.facilityId}, ${table.category}) in (
-    select * from unnest(${facilityIds}::uuid[], ${categories}::category[]))`
+  // The first term is redundant; without it the planner overestimates and scans the whole period.
+  return sql`${table.facilityId} = any(${distinctFacilityIds}::uuid[])
+    and (${table.facilityId}, ${table.category}) in (
+      select * from unnest(${facilityIds}::uuid[], ${categories}::category[]))`
 }
 
 /** Returns the ids of the period and of the year before it, whose months count as usual. */
