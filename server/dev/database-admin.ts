@@ -54,3 +54,8 @@ export function dropDatabase(name: string): Promise<void> {
     client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
   )
 }
+
+export function createDevelopmentDatabaseIfAbsent(): Promise<void> {
+  const { pathname } = new URL(getDevelopmentDatabaseUrl())
+  return createDatabaseIfAbsent(decodeURIComponent(pathname.slice(1)))
+}

@@ -6,7 +6,7 @@ import { DEFAULT_TOKEN_LIFETIMES } from '../src/features/auth/token-service'
 import { createFileStore } from '../src/lib/file-store'
 import { runEntryPoint, shutDownOnSignal } from '../src/lib/process-lifecycle'
 import { prepareDatabase } from '../src/prepare-database'
-import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './database-admin'
+import { createDevelopmentDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './database-admin'
 import { seedEmptyDatabase } from './demo/seed'
 import { createDevelopmentApp } from './development-app'
 import { createDevelopmentLogger } from './development-logger'
@@ -27,7 +27,7 @@ function printStartupMessage(port: number): void {
 
 await runEntryPoint(async () => {
   const databaseUrl = getDevelopmentDatabaseUrl()
-  await createDatabaseIfAbsent(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)))
+  await createDevelopmentDatabaseIfAbsent()
 
   const logger = createDevelopmentLogger()
   const database = createDatabase(databaseUrl, logger)

@@ -1,0 +1,58 @@
+import {
+  createFactorSearch,
+  type EmissionFactor,
+  type FactorSearch,
+  type FactorSource,
+  type GwpSet,
+  type GwpSetId,
+} from '@scopebook/emissions'
+import { loadFactorLibrary, loadLibraryHeader } from '@scopebook/emissions/library'
+import { useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { useTRPC } from '@/lib/api/trpc'
+
+export interface FactorCatalogue {
+  /** Includes archived factors, which existing and queued entries may still use. */
+  factorsById: Map<string, EmissionFactor>
+  sourcesById: Map<string, FactorSource>
+  search: FactorSearch
+}
+
+export function listGwpSets(): GwpSet[] {
+  return loadLibraryHeader().gwpSets
+}
+
+export function getGwpSet(id: GwpSetId): GwpSet {
+  const gwpSet = listGwpSets().find((candidate) => candidate.id === id)
+  if (!gwpSet) throw new Error(`GWP set ${id} is not in the bundled library`)
+  return gwpSet
+}
+
+function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]))
+}
+
+/**
+ * The bundled library, the server's later changes to it, and the company's own factors.
+ * The first call parses the library, so no screen that opens at start may use this hook.
+ */
+export function useFactorCatalogue(): FactorCatalogue {
+  const trpc = useTRPC()
+  const sinceVersion = loadLibraryHeader().version
+  const changes = useQuery(trpc.factor.listLibraryChanges.queryOptions({ sinceVersion })).data
+  const companyFactors = useQuery(trpc.factor.listCompany.queryOptions()).data?.items
+
+  return useMemo(() => {
+    const library = loadFactorLibrary()
+    const factorsById = indexById<EmissionFactor>([
+      ...library.factors,
+      ...(changes?.factors ?? []),
+      ...(companyFactors ?? []),
+    ])
+    return {
+      factorsById,
+      sourcesById: indexById([...library.sources, ...(changes?.sources ?? [])]),
+      search: createFactorSearch([...factorsById.values()]),
+    }
+  }, [changes, companyFactors])
+}

@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { SelectedPeriodProvider } from '@/features/periods/selected-period'
+import { MemberProvider } from '@/lib/session/member-provider'
+import { useSessionState } from '@/lib/session/session-context'
+import { getOwnerKey } from '@/lib/storage/owner-slot'
+
+/** Everything that needs view permission. */
+export function MemberLayout(): ReactElement | null {
+  const { user } = useSessionState()
+  if (!user?.permissions.canView) return null
+
+  return (
+    <MemberProvider key={getOwnerKey(user)} user={user}>
+      <SelectedPeriodProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </SelectedPeriodProvider>
+    </MemberProvider>
+  )
+}

@@ -1,0 +1,50 @@
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactElement } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon, type IconName } from '@/components/ui/icon'
+import { useColors } from '@/lib/theme/theme'
+import { FONT_FAMILIES } from '@/lib/theme/tokens'
+
+const TAB_BAR_HEIGHT = 58
+
+function createTabOptions(title: string, icon: IconName, selectedIcon: IconName) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }: { focused: boolean }) => (
+      <Icon name={focused ? selectedIcon : icon} size={23} color={focused ? 'primary' : 'muted'} />
+    ),
+  }
+}
+
+export function TabsLayout(): ReactElement {
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.semibold,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 15,
+        },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.card,
+          borderTopColor: colors.border,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="index"
+        options={createTabOptions('Dashboard', 'stats-chart-outline', 'stats-chart')}
+      />
+      <Tabs.Screen name="more" options={createTabOptions('More', 'grid-outline', 'grid')} />
+    </Tabs>
+  )
+}

@@ -1,0 +1,63 @@
+import type { DecimalSeparator } from '@scopebook/emissions'
+import { createContext, type ComponentType } from 'react'
+import { useRequiredContext } from '../use-required-context'
+
+type Unsubscribe = () => void
+
+/** One value in the system's secure storage. */
+export interface TokenStore {
+  read: () => Promise<string | null>
+  write: (value: string) => Promise<void>
+  clear: () => Promise<void>
+}
+
+export type SqlValue = string | number | null
+
+export interface SqlDatabase {
+  /** Runs several statements without parameters. */
+  execute: (script: string) => Promise<void>
+  run: (statement: string, parameters: SqlValue[]) => Promise<void>
+  select: <Row>(statement: string, parameters: SqlValue[]) => Promise<Row[]>
+}
+
+export interface PickedFile {
+  name: string
+  byteCount: number
+  /** Ready to append to a `FormData`. */
+  content: Blob
+}
+
+export interface Files {
+  /** Resolves to null if the user cancels. */
+  pickSpreadsheet: () => Promise<PickedFile | null>
+  /** Saves the response's body under `name` and opens the share sheet. */
+  shareDownload: (response: Response, file: { name: string; mimeType: string }) => Promise<void>
+}
+
+/** An inline calendar. Dates are ISO (`YYYY-MM-DD`). */
+export interface DatePickerProps {
+  value: string
+  onChange: (value: string) => void
+}
+
+/** Everything that the app needs of the device. Each entry point supplies its own. */
+export interface Adapters {
+  apiUrl: string
+  fetch: (url: string, init?: RequestInit) => Promise<Response>
+  tokenStore: TokenStore
+  openDatabase: () => Promise<SqlDatabase>
+  subscribeToConnectivity: (listener: (isConnected: boolean) => void) => Unsubscribe
+  /** Android's back button. The latest handler takes the press. */
+  subscribeToBackButton: (handler: () => void) => Unsubscribe
+  generateId: () => string
+  decimalSeparator: DecimalSeparator
+  playSuccessHaptic: () => void
+  files: Files
+  DatePicker: ComponentType<DatePickerProps>
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null)
+
+export function useAdapters(): Adapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext')
+}

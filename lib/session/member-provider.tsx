@@ -1,0 +1,62 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
+import { createPersistOptions, createQueryClient } from '../api/query-client'
+import { createApiClient, TRPCProvider } from '../api/trpc'
+import type { CurrentUser } from '../api/types'
+import type { SqlDatabase } from '../device/adapters'
+import { useLocalDatabase } from '../storage/local-database'
+import { createOwnerSlot, getOwnerKey } from '../storage/owner-slot'
+import { MemberContext } from './member-context'
+import { useSessionStore } from './session-context'
+import type { SessionStore } from './session-store'
+
+function getViewerKey(session: SessionStore): string | null {
+  const { user } = session.getState()
+  return user?.permissions.canView ? getOwnerKey(user) : null
+}
+
+/** Deletes every cached response that the current session may not see. */
+export function clearForeignCaches(database: SqlDatabase, session: SessionStore): Promise<void> {
+  return database.run('delete from query_caches where owner is not ?', [getViewerKey(session)])
+}
+
+function createClients(database: SqlDatabase, session: SessionStore, user: CurrentUser) {
+  const ownerKey = getOwnerKey(user)
+  const slot = createOwnerSlot(database, 'query_caches', ownerKey)
+  const send = session.createSender(user.id)
+  return {
+    send,
+    trpcClient: createApiClient(send),
+    queryClient: createQueryClient(),
+    persistOptions: createPersistOptions({
+      ...slot,
+      // The persister throttles its writes, so one may arrive after the cache was cleared.
+      async write(content) {
+        if (getViewerKey(session) === ownerKey) await slot.write(content)
+      },
+    }),
+  }
+}
+
+/** Give it the owner key as `key`, so that another user or company starts with new clients. */
+export function MemberProvider({
+  user,
+  children,
+}: PropsWithChildren<{ user: CurrentUser }>): ReactElement {
+  const session = useSessionStore()
+  const database = useLocalDatabase()
+  const [{ send, trpcClient, queryClient, persistOptions }] = useState(() =>
+    createClients(database, session, user),
+  )
+  const member = useMemo(() => ({ user, ownerKey: getOwnerKey(user), send }), [user, send])
+
+  return (
+    <MemberContext value={member}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
+          {children}
+        </TRPCProvider>
+      </PersistQueryClientProvider>
+    </MemberContext>
+  )
+}

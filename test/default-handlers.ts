@@ -1,0 +1,27 @@
+import type { Handlers } from './fake-api'
+import { buildEntry, buildFacility, buildFactor, buildPeriod } from './fixtures'
+
+/** A company with one facility, one open period, one factor and one entry. */
+export const DEFAULT_HANDLERS: Handlers = {
+  routes: { '/health': () => ({ status: 'ok' }), '/auth/logout': () => ({}) },
+  period: { list: () => ({ items: [buildPeriod()] }) },
+  facility: {
+    list: () => ({ items: [buildFacility()] }),
+    get: () => ({ ...buildFacility(), hasEntries: true }),
+  },
+  factor: {
+    listCompany: () => ({ items: [buildFactor()] }),
+    listLibraryChanges: () => ({ factors: [], sources: [] }),
+  },
+  entry: {
+    get: () => ({ ...buildEntry(), factor: buildFactor() }),
+    list: () => ({
+      items: [buildEntry()],
+      nextCursor: null,
+      entryCount: 1,
+      totalCo2eKg: 2688.25,
+      monthTotals: [{ month: 3, co2eKg: 2688.25 }],
+    }),
+    listRecent: () => ({ items: [] }),
+  },
+}
