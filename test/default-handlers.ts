@@ -4,6 +4,13 @@ import { buildEntry, buildFacility, buildFactor, buildPeriod } from './fixtures'
 /** A company with one facility, one open period, one factor and one entry. */
 export const DEFAULT_HANDLERS: Handlers = {
   routes: { '/health': () => ({ status: 'ok' }), '/auth/logout': () => ({}) },
+  audit: { listEntryHistory: () => ({ items: [], nextCursor: null }) },
+  check: {
+    getCounts: () => ({ unusual_amount: 0, duplicate: 0, missing_month: 0 }),
+    getCoverage: () => ({ months: [], rows: [], missingMonths: [] }),
+    inspectEntry: () => ({ unusualAmount: null, duplicateCount: 0 }),
+  },
+  target: { get: () => ({ progress: null, yearTotals: [] }) },
   period: { list: () => ({ items: [buildPeriod()] }) },
   facility: {
     list: () => ({ items: [buildFacility()] }),

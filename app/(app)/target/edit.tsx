@@ -1,0 +1,1 @@
+export { TargetFormScreen as default } from '@/features/target/target-form-screen'
