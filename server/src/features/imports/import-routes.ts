@@ -56,13 +56,17 @@ export const importRoutes: HttpRoute[] = [
       }),
     },
     responseBody: { 'application/json': previewSchema },
-    async handle({ database, actor, request, response }) {
+    async handle({ database, logger, actor, request, response }) {
       const { name, content } = await receiveUpload(request, response, LIMITS.importBytes)
       const { mapping = {}, ...fields } = parseInput(fieldsSchema, {
         fileName: name,
         ...request.body,
       })
-      const preview = await previewImport(database, actor, { ...fields, mapping, content })
+      const preview = await previewImport({ database, logger }, actor, {
+        ...fields,
+        mapping,
+        content,
+      })
       response.json(previewSchema.parse(preview))
     },
   }),

@@ -1,6 +1,7 @@
 import { count, eq, inArray, lt, sql } from 'drizzle-orm'
 import { getOnlyRow, type Database, type Transaction } from '../../db/client'
 import { facilities, factors, imports, stagedEntries, type ImportRow } from '../../db/schema'
+import type { Dependencies } from '../../dependencies'
 import type { Actor } from '../../lib/actor'
 import { listCompanyFactors } from '../factors/factor-service'
 import { getGwpSet } from '../factors/library-service'
@@ -25,7 +26,7 @@ interface PreviewRequest {
 }
 
 /** Skips a preview that a commit has locked. */
-export async function deleteExpiredPreviews(database: Database): Promise<void> {
+async function deleteExpiredPreviews(database: Database): Promise<void> {
   const expiredIds = database
     .select({ id: imports.id })
     .from(imports)
@@ -103,20 +104,21 @@ async function stagePreview(
 
 /** Reads and calculates the file, and stages its entries for `commitImport`. */
 export async function previewImport(
-  database: Database,
+  { database, logger }: Pick<Dependencies, 'database' | 'logger'>,
   { companyId, userId }: Actor,
   { periodId, mapping, fileName, content }: PreviewRequest,
 ): Promise<Preview> {
   const period = await getPeriodRow(database, companyId, periodId)
   assertPeriodOpen(period)
-  const reading = await readImportInWorker(content, {
+  const context = {
     fileName,
     mapping,
     period,
     gwpSet: await getGwpSet(database, period.gwpSetId),
     facilities: await database.select().from(facilities).where(eq(facilities.companyId, companyId)),
     companyFactors: await listCompanyFactors(database, companyId),
-  })
+  }
+  const reading = await readImportInWorker(content, context, logger)
 
   await deleteExpiredPreviews(database)
   return database.transaction(async (transaction) => {
