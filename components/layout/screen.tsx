@@ -70,8 +70,9 @@ export function StackScreen({
   title,
   actions,
   footer,
+  onBack = navigateBack,
   children,
-}: ScreenProps & { footer?: ReactNode }): ReactElement {
+}: ScreenProps & { footer?: ReactNode; onBack?: () => void }): ReactElement {
   const insets = useSafeAreaInsets()
   return (
     <View
@@ -79,7 +80,7 @@ export function StackScreen({
       style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : insets.bottom }}
     >
       <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
-        <IconButton icon="chevron-back" label="Go back" onPress={navigateBack} />
+        <IconButton icon="chevron-back" label="Go back" onPress={onBack} />
         <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
           {title}
         </Text>

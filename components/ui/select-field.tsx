@@ -15,7 +15,13 @@ interface PickerButtonProps extends FieldFrameProps {
   renderPicker: (onClose: () => void) => ReactElement
 }
 
-function PickerButton({ valueLabel, icon, renderPicker, ...frame }: PickerButtonProps) {
+/** A field that opens a sheet of the caller's own. */
+export function PickerButton({
+  valueLabel,
+  icon,
+  renderPicker,
+  ...frame
+}: PickerButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <FieldFrame {...frame}>

@@ -25,6 +25,12 @@ const MESSAGES: Record<ErrorCode, string | ((details: Details) => string)> = {
   PHOTO_NOT_FOUND: 'One of the photos is no longer available. Add it again.',
   BASE_YEAR_AFTER_PERIOD: ({ year }) => `The base year can’t be later than ${year}.`,
   WRONG_PASSWORD: 'That isn’t your current password.',
+  IMPORT_UNREADABLE:
+    'This file can’t be read. Save it as CSV or as an Excel workbook (.xlsx) without a password.',
+  IMPORT_UNCLOSED_QUOTE: ({ row }) =>
+    `Row ${row} has a quotation mark (") that isn’t closed. Correct it and choose the file again.`,
+  IMPORT_EMPTY: 'This file has no rows with a date and a quantity.',
+  EXPORT_TOO_MANY_ROWS: 'This period has more entries than an Excel sheet holds. Export it as CSV.',
 
   UNAUTHENTICATED: 'Your sign-in has expired. Please sign in again.',
   INVALID_CREDENTIALS: 'That e-mail and password don’t match.',
@@ -58,8 +64,16 @@ const MESSAGES: Record<ErrorCode, string | ((details: Details) => string)> = {
   REPORT_STATUS_CONFLICT: 'Someone else has just changed this report’s status.',
   DISCLOSURES_MODIFIED: 'Someone else changed these details in the meantime.',
   MONTH_HAS_ENTRIES: 'That month already has entries.',
+  IMPORT_BLOCKED: 'This file has problems to correct first. Nothing was imported.',
+  IMPORT_DUPLICATE: 'This file has already been imported into this period.',
+  IMPORT_OUTDATED: 'Your data has changed since this preview. Nothing was imported.',
 
   PAYLOAD_TOO_LARGE: 'That file is too large.',
+  IMPORT_TOO_MANY_ROWS: ({ maxRowCount }) =>
+    `This file has more than ${formatCount(Number(maxRowCount), 'row', 'rows')}. Split it into smaller files.`,
+  IMPORT_UNPACKED_TOO_LARGE:
+    'This workbook is too large once opened. Copy the rows you need into a new file.',
+  EXPORT_BUSY: 'Several exports are running right now. Try again in a minute.',
   UNSUPPORTED_MEDIA_TYPE: 'That kind of file isn’t supported.',
   TOO_MANY_ATTEMPTS: ({ retryAfterMinutes }) =>
     `Too many attempts. Try again in ${formatCount(Number(retryAfterMinutes), 'minute', 'minutes')}.`,

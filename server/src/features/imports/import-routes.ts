@@ -53,6 +53,7 @@ export const importRoutes: HttpRoute[] = [
         file: uploadedFileSchema,
         periodId: idSchema,
         mapping: mappingSchema.optional(),
+        fileName: z.string().optional().describe("Replaces the file part's name"),
       }),
     },
     responseBody: { 'application/json': previewSchema },
