@@ -41,6 +41,7 @@ export async function createTestDevice(api, user, overrides = {}) {
     decimalSeparator: '.',
     playSuccessHaptic: jest.fn(),
     files: { pickSpreadsheet: jest.fn(async () => null), shareDownload: jest.fn(async () => {}) },
+    photoStore: { read: async (uri) => new Blob([uri]) },
     DatePicker: ({ value, onChange }) => (
       <TextInput aria-label="Date" value={value} onChangeText={onChange} />
     ),

@@ -38,6 +38,7 @@ export function createBrowserAdapters(): Adapters {
     decimalSeparator: (0.5).toLocaleString().includes(',') ? ',' : '.',
     playSuccessHaptic: () => {},
     files: browserFiles,
+    photoStore: { read: async (uri) => (await get(uri)) ?? null },
     DatePicker: BrowserDatePicker,
   }
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { SelectedPeriodProvider } from '@/features/periods/selected-period'
+import { QueueProvider } from '@/features/queue/queue-provider'
 import { MemberProvider } from '@/lib/session/member-provider'
 import { useSessionState } from '@/lib/session/session-context'
 import { getOwnerKey } from '@/lib/storage/owner-slot'
@@ -13,7 +14,9 @@ export function MemberLayout(): ReactElement | null {
   return (
     <MemberProvider key={getOwnerKey(user)} user={user}>
       <SelectedPeriodProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <QueueProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </QueueProvider>
       </SelectedPeriodProvider>
     </MemberProvider>
   )

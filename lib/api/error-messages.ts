@@ -1,6 +1,6 @@
 import { UNIT_DETAILS, type Unit } from '@scopebook/emissions'
 import { formatCount } from '../format/text'
-import { getErrorData, isNetworkError, type ErrorData } from './errors'
+import { getErrorData, isNetworkError, UserFacingError, type ErrorData } from './errors'
 import type { ErrorCode } from './types'
 
 type Details = ErrorData['details']
@@ -90,6 +90,7 @@ export function getErrorCodeMessage(errorCode: ErrorCode, details: Details = {})
 
 /** Words any failure for the user. The server's own message is never shown. */
 export function getErrorMessage(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message
   if (isNetworkError(error)) return NO_NETWORK_MESSAGE
   const data = getErrorData(error)
   return data ? getErrorCodeMessage(data.errorCode, data.details) : GENERIC_MESSAGE

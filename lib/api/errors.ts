@@ -20,6 +20,18 @@ export class HttpError extends Error {
   }
 }
 
+/** A failure on the phone itself. Its message is in the user's words and is shown as it is. */
+export class UserFacingError extends Error {
+  override name = 'UserFacingError'
+}
+
+/** A local photo's file no longer exists. */
+export class MissingPhotoError extends UserFacingError {
+  constructor() {
+    super('One of the photos is no longer on this phone. Remove it and add it again.')
+  }
+}
+
 export async function readErrorData(response: Response): Promise<ErrorData | undefined> {
   const body: { error?: ErrorShape } | null = await response.json().catch(() => null)
   return body?.error?.data

@@ -34,6 +34,12 @@ export interface Files {
   shareDownload: (response: Response, file: { name: string; mimeType: string }) => Promise<void>
 }
 
+/** Photos that are not on the server yet. A `uri` is relative, since iOS moves the app's container. */
+export interface PhotoStore {
+  /** Resolves to a part for a `FormData`, or to null if the file does not exist. */
+  read: (uri: string) => Promise<Blob | null>
+}
+
 /** An inline calendar. Dates are ISO (`YYYY-MM-DD`). */
 export interface DatePickerProps {
   value: string
@@ -53,6 +59,7 @@ export interface Adapters {
   decimalSeparator: DecimalSeparator
   playSuccessHaptic: () => void
   files: Files
+  photoStore: PhotoStore
   DatePicker: ComponentType<DatePickerProps>
 }
 

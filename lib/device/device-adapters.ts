@@ -11,6 +11,7 @@ import { resolveApiUrl } from './api-url'
 import { openDeviceDatabase } from './device-database'
 import { DeviceDatePicker } from './device-date-picker'
 import { deviceFiles } from './device-files'
+import { devicePhotoStore } from './device-photo-store'
 
 const SESSION_KEY = 'scopebook.session'
 // "This device only" keeps the tokens out of backups.
@@ -51,6 +52,7 @@ export function createDeviceAdapters(): Adapters {
     playSuccessHaptic: () =>
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     files: deviceFiles,
+    photoStore: devicePhotoStore,
     DatePicker: DeviceDatePicker,
   }
 }

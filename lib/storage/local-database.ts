@@ -16,8 +16,9 @@ const MIGRATIONS = [
      content text not null,
      state text not null check (state in ('pending', 'failed')),
      error_code text,
-     attempt_count integer not null default 0,
-     next_attempt_at integer not null default 0
+     revision integer not null default 1,
+     is_unconfirmed integer not null default 0,
+     uploaded_keys text not null default '{}'
    );`,
 ]
 
