@@ -52,7 +52,7 @@ const FIELDS: Partial<Record<AuditEvent['subjectType'], Record<string, ValueForm
     Month: formatStateMonth,
     Amount: formatStateQuantity,
     'Warming potentials': (state) => state.gwpSetId,
-    Emissions: ({ co2eKg = 0 }, format) => `${format.formatKilograms(co2eKg)} kg CO₂e`,
+    Emissions: ({ co2eKg = 0 }, format) => `${format.formatKilograms(co2eKg)} kg`,
     'Market instrument': formatInstrument,
     'Data quality': (state) => (state.isEstimated ? 'estimated' : 'measured'),
     Note: (state) => state.note && `“${state.note}”`,

@@ -44,6 +44,7 @@ function Plot({ years, targetYear, width }: TargetChartProps & { width: number }
     x: getX(index),
     y: getY(pathCo2eKg ?? 0),
   }))
+  const pathPoints = path.map(({ x, y }) => `${x},${y}`).join(' ')
   const targetPoint = path.find(({ year }) => year === targetYear)
   const labelStyle = { fill: colors.muted, fontSize: FONT_SIZE, fontFamily: FONT_FAMILIES.regular }
 
@@ -82,8 +83,16 @@ function Plot({ years, targetYear, width }: TargetChartProps & { width: number }
           )}
         </Fragment>
       ))}
+      {/* A casing in the card's colour keeps the path legible where it crosses a bar. */}
       <Polyline
-        points={path.map(({ x, y }) => `${x},${y}`).join(' ')}
+        points={pathPoints}
+        fill="none"
+        stroke={colors.card}
+        strokeWidth={4.5}
+        strokeLinecap="round"
+      />
+      <Polyline
+        points={pathPoints}
         fill="none"
         stroke={colors.foreground}
         strokeWidth={1.5}

@@ -203,7 +203,10 @@ export function TargetForm({
           <form.AppField name="targetYear">
             {(field) => <field.TextField label="Target year" inputMode="numeric" maxLength={4} />}
           </form.AppField>
-          <form.AppField name="measure">
+          <form.AppField
+            name="measure"
+            listeners={{ onChange: () => form.setFieldValue('amount', '', { dontValidate: true }) }}
+          >
             {(field) => (
               <FieldFrame label="State the target as">
                 <View role="radiogroup" className="-my-1 flex-row flex-wrap gap-x-2">
@@ -212,7 +215,7 @@ export function TargetForm({
                       key={measure}
                       label={label}
                       isChecked={field.state.value === measure}
-                      onPress={() => field.handleChange(measure)}
+                      onPress={() => field.state.value !== measure && field.handleChange(measure)}
                     />
                   ))}
                 </View>

@@ -1,5 +1,10 @@
 import { roundHalfUp } from './rounding'
-import { calculateReductionPercent, calculateTargetProgress, formatScopes } from './targets'
+import {
+  calculateReductionPercent,
+  calculateTargetProgress,
+  formatScopes,
+  isPartialYear,
+} from './targets'
 
 const target = { baseYear: 2024, targetYear: 2028, reductionPercent: 40, scopes: [1, 2] }
 const buildYear = (year, co2eKg, isPartial = false) => ({
@@ -49,6 +54,28 @@ it('has no path while the base year has no entries', () => {
   const progress = calculateTargetProgress(target, [buildYear(2025, 950)])
 
   expect(progress).toMatchObject({ baseCo2eKg: null, targetCo2eKg: null, status: null })
+})
+
+describe('isPartialYear', () => {
+  const ALL_MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
+  const completeYear = {
+    startDate: '2025-01-01',
+    endDate: '2025-12-31',
+    isOpen: true,
+    recordedMonths: ALL_MONTHS,
+    previousRecordedMonths: ALL_MONTHS,
+  }
+
+  it.each([
+    ['a year that has ended', {}, false],
+    ['a year in progress', { startDate: '2025-02-01', endDate: '2026-01-31' }, true],
+    ['a short period', { startDate: '2025-07-01' }, true],
+    ['monthly data that stops early', { recordedMonths: [1, 2, 3] }, true],
+    ['a locked year that stops early', { recordedMonths: [1, 2, 3], isOpen: false }, false],
+    ['annual data', { recordedMonths: [6], previousRecordedMonths: [6] }, false],
+  ])('judges %s', (_description, overrides, expected) => {
+    expect(isPartialYear({ ...completeYear, ...overrides }, new Date('2026-01-10'))).toBe(expected)
+  })
 })
 
 it.each([

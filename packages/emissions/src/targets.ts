@@ -1,4 +1,5 @@
 import type { Scope } from './categories'
+import { listEndedMonths, type DateRange } from './months'
 import { sumValues, toReliablePrecision } from './rounding'
 
 export const MAX_TARGET_YEAR = 2100
@@ -14,7 +15,6 @@ export interface ReductionTarget {
 /** One reporting period's location-based emissions. A scope without entries is absent. */
 export interface YearTotal {
   year: number
-  /** The period is unfinished, or holds fewer than 12 months. */
   isPartial: boolean
   scopes: { scope: Scope; co2eKg: number }[]
 }
@@ -45,6 +45,24 @@ export interface TargetProgress {
   /** Every year from the base year to the target year, or to the last year with entries if later. */
   years: TargetYear[]
   status: TargetStatus | null
+}
+
+interface YearCoverage extends DateRange {
+  isOpen: boolean
+  /** The months with entries, in this year and in the year before. */
+  recordedMonths: number[]
+  previousRecordedMonths: number[]
+}
+
+/**
+ * A year is partial until 12 of its months have ended. For a company that records every month, an
+ * open year is also partial until its last month is entered, or late bills would read as progress.
+ */
+export function isPartialYear(year: YearCoverage, now: Date): boolean {
+  const twelfthMonth = listEndedMonths(year, now)[11]
+  if (!twelfthMonth) return true
+  const recordsMonthly = new Set(year.previousRecordedMonths).size === 12
+  return year.isOpen && recordsMonthly && !year.recordedMonths.includes(twelfthMonth.month)
 }
 
 export function calculateReductionPercent(baseCo2eKg: number, co2eKg: number): number {

@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util'
 import {
   calculateTargetProgress,
-  listEndedMonths,
+  isPartialYear,
   SCOPES,
   type ReductionTarget,
   type TargetProgress,
   type YearTotal,
 } from '@scopebook/emissions'
-import { eq, getTableColumns } from 'drizzle-orm'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Database, Queryable } from '../../db/client'
 import { monthTotals, periods, reductionTargets } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
@@ -32,23 +32,36 @@ async function findTarget(
 }
 
 async function listYearTotals(database: Queryable, companyId: string): Promise<YearTotal[]> {
-  const rows = await database
-    .select({ period: periods, scope: monthTotals.scope, co2eKg: sumColumn(monthTotals.co2eKg) })
-    .from(periods)
-    .leftJoin(monthTotals, eq(monthTotals.periodId, periods.id))
-    .where(eq(periods.companyId, companyId))
-    .groupBy(periods.id, monthTotals.scope)
-    .orderBy(periods.year, monthTotals.scope)
+  const isOwnPeriod = eq(periods.companyId, companyId)
+  const periodRows = await database.select().from(periods).where(isOwnPeriod).orderBy(periods.year)
+  const scopeRows = await database
+    .select({
+      year: periods.year,
+      scope: monthTotals.scope,
+      co2eKg: sumColumn(monthTotals.co2eKg),
+      months: sql<number[]>`array_agg(distinct ${monthTotals.month})`,
+    })
+    .from(monthTotals)
+    .innerJoin(periods, eq(periods.id, monthTotals.periodId))
+    .where(isOwnPeriod)
+    .groupBy(periods.year, monthTotals.scope)
+    .orderBy(monthTotals.scope)
 
-  const totalsByYear = new Map<number, YearTotal>()
-  for (const { period, scope, co2eKg } of rows) {
-    const { year } = period
-    const isPartial = listEndedMonths(period, new Date()).length < 12
-    const total = totalsByYear.get(year) ?? { year, isPartial, scopes: [] }
-    if (scope) total.scopes.push({ scope, co2eKg })
-    totalsByYear.set(year, total)
-  }
-  return [...totalsByYear.values()]
+  const listScopeRows = (year: number) => scopeRows.filter((row) => row.year === year)
+  const listRecordedMonths = (year: number) => listScopeRows(year).flatMap(({ months }) => months)
+  return periodRows.map(({ year, status, ...range }) => ({
+    year,
+    isPartial: isPartialYear(
+      {
+        ...range,
+        isOpen: status === 'open',
+        recordedMonths: listRecordedMonths(year),
+        previousRecordedMonths: listRecordedMonths(year - 1),
+      },
+      new Date(),
+    ),
+    scopes: listScopeRows(year).map(({ scope, co2eKg }) => ({ scope, co2eKg })),
+  }))
 }
 
 export async function getTargetOverview(
