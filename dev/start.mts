@@ -2,6 +2,8 @@ import { spawnSync } from 'node:child_process'
 import { existsSync } from 'node:fs'
 import concurrently from 'concurrently'
 
+if (existsSync('.env')) process.loadEnvFile()
+
 const apiPort = process.env.PORT ?? '4000'
 const metroPort = process.env.METRO_PORT ?? '8081'
 const previewPort = process.env.PREVIEW_PORT ?? '8082'
