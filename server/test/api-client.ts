@@ -6,8 +6,11 @@ function unwrapResponse({ body }) {
   throw Object.assign(new Error(body.error.message), body.error.data)
 }
 
-export function createApiClient(url, accessToken) {
-  const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {}
+export function createApiClient(url, accessToken, extraHeaders = {}) {
+  const headers = {
+    ...extraHeaders,
+    ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+  }
   const get = (path) => request(url).get(path).set(headers)
   const post = (path) => request(url).post(path).set(headers)
 
@@ -20,4 +23,12 @@ export function createApiClient(url, accessToken) {
         .then(unwrapResponse),
     mutate: (name, input) => post(`/trpc/${name}`).type('json').send(input).then(unwrapResponse),
   }
+}
+
+/** Resolves to the `errorCode` of a refused call, or to 'OK'. */
+export function getErrorCode(pendingCall) {
+  return pendingCall.then(
+    () => 'OK',
+    (error) => error.errorCode ?? error.message,
+  )
 }

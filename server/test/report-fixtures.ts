@@ -54,3 +54,9 @@ export async function createReportingCompany(server) {
     },
   }
 }
+
+/** Locks a test company's period, which must have an entry. */
+export async function submitNewReport({ admin, period }) {
+  const { id } = await admin.mutate('report.generate', { periodId: period.id })
+  return admin.mutate('report.submit', { id })
+}

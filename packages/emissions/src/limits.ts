@@ -10,6 +10,8 @@ export const LIMITS = {
   baseYearCo2eKg: 1e13,
   minPasswordLength: 12,
   maxPasswordLength: 200,
+  /** Of any non-zero amount. Keeps every product and ratio of amounts finite and non-zero. */
+  minPositiveAmount: 1e-30,
   quantity: 1e9,
   kgPerUnit: 1e6,
   areaM2: 1e8,

@@ -26,7 +26,7 @@ export function calculateMarketCo2eKg(
   gwpSet: GwpSet,
   instrument: MarketInstrument | null,
 ): number {
-  const coveredQuantity = instrument?.coveredQuantity ?? 0
+  const coveredQuantity = toReliablePrecision(instrument?.coveredQuantity ?? 0)
   const coveredCo2eKg = coveredQuantity * (instrument?.kgCo2ePerUnit ?? 0)
   const residualRate = instrument?.residualKgCo2ePerUnit ?? calculateCo2ePerUnit(factor, gwpSet)
   return toReliablePrecision(coveredCo2eKg + (quantity - coveredQuantity) * residualRate)

@@ -3,6 +3,7 @@ import { getHTTPStatusCodeFromError } from '@trpc/server/http'
 import { TRPC_ERROR_CODES_BY_KEY, type TRPC_ERROR_CODE_NUMBER } from '@trpc/server/rpc'
 import type { Logger } from 'pino'
 import { z } from 'zod'
+import { isDatabaseUnavailableError } from '../db/client'
 import { DomainError, ERROR_STATUSES, type ErrorCode } from '../lib/domain-error'
 
 type ErrorStatus = (typeof ERROR_STATUSES)[ErrorCode]
@@ -62,6 +63,9 @@ function getFrameworkStatus(error: unknown): number {
 function toDomainError(error: unknown): DomainError {
   const cause = error instanceof TRPCError ? error.cause : error
   if (cause instanceof DomainError) return cause
+  if (isDatabaseUnavailableError(cause)) {
+    return new DomainError('SERVICE_UNAVAILABLE', 'The database is unavailable')
+  }
 
   const errorCode = FRAMEWORK_ERROR_CODES[getFrameworkStatus(error)]
   if (!errorCode) return new DomainError('INTERNAL_ERROR', 'Internal server error')

@@ -15,6 +15,13 @@ function getSystemErrorCode(error: unknown): string {
   return String((error as NodeJS.ErrnoException).code)
 }
 
+function createStorageError(operation: string, error: unknown): DomainError {
+  return new DomainError(
+    'STORAGE_UNAVAILABLE',
+    `Cannot ${operation} the media directory (${getSystemErrorCode(error)})`,
+  )
+}
+
 export function createFileStore(directory: string): FileStore {
   return {
     async write(key, content) {
@@ -27,10 +34,7 @@ export function createFileStore(directory: string): FileStore {
         await rename(temporaryPath, filePath)
       } catch (error) {
         await Promise.allSettled([rm(temporaryPath)])
-        throw new DomainError(
-          'STORAGE_UNAVAILABLE',
-          `Cannot write to the media directory (${getSystemErrorCode(error)})`,
-        )
+        throw createStorageError('write to', error)
       }
     },
 
@@ -39,7 +43,7 @@ export function createFileStore(directory: string): FileStore {
         return await readFile(path.join(directory, key))
       } catch (error) {
         if (getSystemErrorCode(error) === 'ENOENT') return null
-        throw error
+        throw createStorageError('read from', error)
       }
     },
 

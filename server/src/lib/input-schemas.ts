@@ -1,4 +1,4 @@
-import { isCountryCode } from '@scopebook/emissions'
+import { isCountryCode, LIMITS } from '@scopebook/emissions'
 import { z } from 'zod'
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
@@ -12,6 +12,19 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .max(maxLength)
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains NUL or an unpaired surrogate')
 }
+
+export function createPositiveAmountSchema(maximum: number): z.ZodNumber {
+  return z.number().min(LIMITS.minPositiveAmount).max(maximum)
+}
+
+export const kgPerUnitSchema = z
+  .number()
+  .min(0)
+  .max(LIMITS.kgPerUnit)
+  .refine(
+    (value) => value === 0 || value >= LIMITS.minPositiveAmount,
+    `Expected 0 or at least ${LIMITS.minPositiveAmount}`,
+  )
 
 export const idSchema = z.uuid().toLowerCase()
 export const byIdSchema = z.object({ id: idSchema })

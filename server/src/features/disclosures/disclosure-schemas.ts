@@ -1,6 +1,6 @@
 import { CONSOLIDATION_APPROACHES, DISCLOSURE_KEYS, LIMITS } from '@scopebook/emissions'
 import { z } from 'zod'
-import { createTextSchema, idSchema } from '../../lib/input-schemas'
+import { createPositiveAmountSchema, createTextSchema, idSchema } from '../../lib/input-schemas'
 
 const statementSchema = createTextSchema(0, LIMITS.disclosureLength)
 
@@ -13,7 +13,7 @@ const valuesSchema = z.object({
   exclusions: statementSchema,
   significanceCriteria: statementSchema,
   baseYear: z.int().min(LIMITS.minBaseYear).nullable(),
-  baseYearCo2eKg: z.number().positive().max(LIMITS.baseYearCo2eKg).nullable(),
+  baseYearCo2eKg: createPositiveAmountSchema(LIMITS.baseYearCo2eKg).nullable(),
   recalculationPolicy: statementSchema,
   recalculationChanges: statementSchema,
   methodNotes: statementSchema,

@@ -1,6 +1,6 @@
 import { findPeriodMonth } from '@scopebook/emissions'
 import { and, asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
-import type { Queryable } from '../../db/client'
+import { readSnapshot, type Database, type Queryable } from '../../db/client'
 import { entries, facilities, factors, users, type EntryRow } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { DomainError, requireFound } from '../../lib/domain-error'
@@ -62,7 +62,7 @@ export async function getEntry(
 function buildCursorCondition({ cursor, sortBy, sortOrder }: ListEntriesInput): SQL | undefined {
   if (!cursor) return undefined
   const keys = SORT_KEYS[sortBy]
-  const values = cursor.split('_').map(Number)
+  const values = cursor.split('_').map((text) => (text.trim() ? Number(text) : NaN))
   const isValid = keys.every((key, index) =>
     key === 'co2eKg' ? Number.isFinite(values[index]) : Number.isSafeInteger(values[index]),
   )
@@ -77,7 +77,7 @@ function buildCursorCondition({ cursor, sortBy, sortOrder }: ListEntriesInput): 
   return sortOrder === 'asc' ? sql`${columns} > ${bounds}` : sql`${columns} < ${bounds}`
 }
 
-export async function listEntries(
+async function loadEntryPage(
   database: Queryable,
   actor: Actor,
   input: ListEntriesInput,
@@ -114,4 +114,13 @@ export async function listEntries(
     totalCo2eKg: overall.co2eKg,
     monthTotals: [...byMonth].map(([month, { co2eKg }]) => ({ month, co2eKg })),
   }
+}
+
+/** The items and the totals come from one snapshot, so they agree under concurrent writes. */
+export function listEntries(
+  database: Database,
+  actor: Actor,
+  input: ListEntriesInput,
+): Promise<EntryPage> {
+  return readSnapshot(database, (snapshot) => loadEntryPage(snapshot, actor, input))
 }

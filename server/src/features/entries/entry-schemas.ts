@@ -1,6 +1,13 @@
 import { LIMITS, MARKET_INSTRUMENT_TYPES } from '@scopebook/emissions'
 import { z } from 'zod'
-import { createTextSchema, factorIdSchema, idSchema, monthSchema } from '../../lib/input-schemas'
+import {
+  createPositiveAmountSchema,
+  createTextSchema,
+  factorIdSchema,
+  idSchema,
+  kgPerUnitSchema,
+  monthSchema,
+} from '../../lib/input-schemas'
 import {
   categorySchema,
   gwpSetIdSchema,
@@ -10,14 +17,13 @@ import {
 } from '../../lib/output-schemas'
 import { factorSchema } from '../factors/factor-schemas'
 
-const quantitySchema = z.number().positive().max(LIMITS.quantity)
-const rateSchema = z.number().min(0).max(LIMITS.kgPerUnit)
+const quantitySchema = createPositiveAmountSchema(LIMITS.quantity)
 
 const marketInstrumentSchema = z.object({
   type: z.enum(MARKET_INSTRUMENT_TYPES),
   coveredQuantity: quantitySchema,
-  kgCo2ePerUnit: rateSchema,
-  residualKgCo2ePerUnit: rateSchema.optional(),
+  kgCo2ePerUnit: kgPerUnitSchema,
+  residualKgCo2ePerUnit: kgPerUnitSchema.optional(),
 })
 
 const entryFieldsSchema = z.object({

@@ -24,19 +24,41 @@ import type {
   UpdateEntryInput,
 } from './entry-schemas'
 import { deriveEntryValues, type EntryValues } from './entry-values'
+import { runEntryWrite } from './entry-write-queue'
 
-/** Updating the rows also locks them against the clean-up of unused uploads. */
+/**
+ * Restarts the photos' retention period, which also locks them against the clean-up of unused
+ * uploads. Entries of different periods can share photos, so the rows are locked in key order.
+ */
+function touchPhotos(
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<{ key: string }[]> {
+  const keys = transaction
+    .select({ key: photos.key })
+    .from(photos)
+    .where(condition)
+    .orderBy(photos.key)
+    .for('no key update')
+  return transaction
+    .update(photos)
+    .set({ lastUsedAt: sql`now()` })
+    .where(inArray(photos.key, keys))
+    .returning({ key: photos.key })
+}
+
 async function claimPhotos(
   transaction: Transaction,
   companyId: string,
   photoKeys: string[],
+  previousKeys: string[] = [],
 ): Promise<void> {
-  if (photoKeys.length === 0) return
-  const claimed = await transaction
-    .update(photos)
-    .set({ lastUsedAt: sql`now()` })
-    .where(and(inArray(photos.key, photoKeys), eq(photos.companyId, companyId)))
-    .returning({ key: photos.key })
+  const allKeys = [...photoKeys, ...previousKeys]
+  if (allKeys.length === 0) return
+  const claimed = await touchPhotos(
+    transaction,
+    and(inArray(photos.key, allKeys), eq(photos.companyId, companyId)),
+  )
   const missingKey = photoKeys.find((key) => !claimed.some((photo) => photo.key === key))
   if (missingKey) {
     throw new DomainError('PHOTO_NOT_FOUND', `Photo ${missingKey} does not exist`, {
@@ -50,15 +72,15 @@ async function resolveEntryValues(
   transaction: Transaction,
   period: PeriodRow,
   fields: EntryFields,
-  currentFacilityId?: string,
+  stored?: EntryRow,
 ): Promise<EntryValues> {
   const facility = await getFacilityRow(transaction, period.companyId, fields.facilityId)
-  if (facility.archived && facility.id !== currentFacilityId) {
+  if (facility.archived && facility.id !== stored?.facilityId) {
     throw new DomainError('FACILITY_ARCHIVED', `Facility ${facility.id} is archived`)
   }
   const factor = await getFactor(transaction, period.companyId, fields.factorId)
   const gwpSet = await getGwpSet(transaction, period.gwpSetId)
-  await claimPhotos(transaction, period.companyId, fields.photoKeys)
+  await claimPhotos(transaction, period.companyId, fields.photoKeys, stored?.photoKeys)
   return deriveEntryValues(fields, { period, factor, gwpSet })
 }
 
@@ -83,11 +105,12 @@ export async function removeEntries(
 ): Promise<void> {
   await subtractEntriesFromRollups(transaction, periodId, entryCondition)
   await appendEntryAuditEvents(transaction, actor, 'deleted', entryCondition)
+  await touchPhotos(
+    transaction,
+    sql`${photos.key} in (select unnest(photo_keys) from ${entries} where ${entryCondition})`,
+  )
   await transaction.execute(sql`
-    with deleted as (delete from ${entries} where ${entryCondition} returning id, company_id, photo_keys),
-    released_photos as (
-      update ${photos} set last_used_at = now() where key in (select unnest(photo_keys) from deleted)
-    )
+    with deleted as (delete from ${entries} where ${entryCondition} returning id, company_id)
     insert into ${deletedEntries} (id, company_id) select id, company_id from deleted`)
   await incrementRevision(transaction, periodId)
 }
@@ -120,7 +143,7 @@ export function createEntry(
   const { companyId, userId } = actor
   const creationHash = computeSha256(JSON.stringify(input))
 
-  return database.transaction(async (transaction) => {
+  return runEntryWrite(database, actor, async (transaction) => {
     const period = await lockPeriodRow(transaction, companyId, periodId)
     const stored = await findEntry(transaction, companyId, id)
     if (stored?.creationHash === creationHash) return stored
@@ -164,12 +187,10 @@ export function updateEntry(
   actor: Actor,
   input: UpdateEntryInput,
 ): Promise<Entry> {
-  return database.transaction(async (transaction) => {
+  return runEntryWrite(database, actor, async (transaction) => {
     const { entry, period } = await lockEntry(transaction, actor, input)
     const fields = { ...entry, ...input }
-    const values = await resolveEntryValues(transaction, period, fields, entry.facilityId)
-    // A removed photo's retention period starts now.
-    await claimPhotos(transaction, actor.companyId, entry.photoKeys)
+    const values = await resolveEntryValues(transaction, period, fields, entry)
 
     const isThisEntry = eq(entries.id, entry.id)
     await subtractEntriesFromRollups(transaction, period.id, isThisEntry)
@@ -197,7 +218,7 @@ export function deleteEntry(
   actor: Actor,
   input: DeleteEntryInput,
 ): Promise<Entry> {
-  return database.transaction(async (transaction) => {
+  return runEntryWrite(database, actor, async (transaction) => {
     const { entry, period } = await lockEntry(transaction, actor, input)
     await removeEntries(transaction, actor, period.id, eq(entries.id, entry.id))
     return entry

@@ -39,7 +39,7 @@ function assertValidInstrument(
   if (factor.scope !== 2) {
     throw new DomainError('INVALID_MARKET_INSTRUMENT', 'marketInstrument needs a Scope 2 factor')
   }
-  if (marketInstrument.coveredQuantity > convertedQuantity) {
+  if (toReliablePrecision(marketInstrument.coveredQuantity) > convertedQuantity) {
     throw new DomainError(
       'INVALID_MARKET_INSTRUMENT',
       `coveredQuantity ${marketInstrument.coveredQuantity} exceeds quantity ${convertedQuantity}`,

@@ -1,18 +1,28 @@
 import { FACILITY_TYPES, LIMITS } from '@scopebook/emissions'
 import { z } from 'zod'
-import { countrySchema, createTextSchema, idSchema } from '../../lib/input-schemas'
+import {
+  countrySchema,
+  createPositiveAmountSchema,
+  createTextSchema,
+  idSchema,
+} from '../../lib/input-schemas'
 import { totalsByScopeSchema } from '../../lib/output-schemas'
+
+const areaSchema = createPositiveAmountSchema(LIMITS.areaM2).nullable()
 
 export const createFacilitySchema = z.object({
   name: createTextSchema(1, LIMITS.nameLength),
   type: z.enum(FACILITY_TYPES),
   country: countrySchema,
   city: createTextSchema(0, LIMITS.nameLength),
-  areaM2: z.number().positive().max(LIMITS.areaM2).nullable().default(null),
+  areaM2: areaSchema.default(null),
 })
 export type CreateFacilityInput = z.infer<typeof createFacilitySchema>
 
-export const updateFacilitySchema = createFacilitySchema.extend({ id: idSchema })
+export const updateFacilitySchema = createFacilitySchema.extend({
+  id: idSchema,
+  areaM2: areaSchema.optional().describe('Unchanged if omitted'),
+})
 export type UpdateFacilityInput = z.infer<typeof updateFacilitySchema>
 
 export const facilitySchema = z

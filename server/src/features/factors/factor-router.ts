@@ -4,14 +4,22 @@ import { factorIdSchema } from '../../lib/input-schemas'
 import { createListSchema } from '../../lib/output-schemas'
 import {
   createFactorSchema,
+  factorPageSchema,
   factorSchema,
   gwpSetSchema,
   libraryChangesSchema,
+  listFactorsSchema,
 } from './factor-schemas'
+import { listFactors } from './factor-search-service'
 import { archiveFactor, createFactor, listCompanyFactors } from './factor-service'
 import { listGwpSets, listLibraryChanges } from './library-service'
 
 export const factorRouter = createRouter({
+  list: viewProcedure
+    .input(listFactorsSchema)
+    .output(factorPageSchema)
+    .query(({ ctx, input }) => listFactors(ctx.database, ctx.actor, input)),
+
   listCompany: viewProcedure.output(createListSchema(factorSchema)).query(async ({ ctx }) => ({
     items: await listCompanyFactors(ctx.database, ctx.actor.companyId),
   })),

@@ -1,11 +1,15 @@
 import { GAS_GROUPS, GLOBAL_REGION, LIMITS } from '@scopebook/emissions'
 import { z } from 'zod'
-import { countrySchema, createTextSchema, factorIdSchema } from '../../lib/input-schemas'
+import {
+  countrySchema,
+  createTextSchema,
+  factorIdSchema,
+  kgPerUnitSchema,
+} from '../../lib/input-schemas'
 import { categorySchema, gwpSetIdSchema, scopeSchema, unitSchema } from '../../lib/output-schemas'
 
 export const regionSchema = z.union([z.literal(GLOBAL_REGION), countrySchema])
 export const factorYearSchema = z.int().min(1990).max(2100)
-const kgPerUnitSchema = z.number().min(0).max(LIMITS.kgPerUnit)
 
 export const createFactorSchema = z
   .object({
@@ -30,6 +34,18 @@ export const createFactorSchema = z
     { path: ['co2eDirect'], error: 'Expected either co2eDirect or co2, ch4 and n2o' },
   )
 export type CreateFactorInput = z.infer<typeof createFactorSchema>
+
+export const listFactorsSchema = z
+  .object({
+    search: createTextSchema(0, LIMITS.factorNameLength).optional(),
+    category: categorySchema.optional(),
+    region: regionSchema.optional(),
+    year: factorYearSchema.optional().describe('If omitted, the edition for the current year'),
+    limit: z.int().min(1).max(200).default(50),
+    cursor: factorIdSchema.nullish(),
+  })
+  .prefault({})
+export type ListFactorsInput = z.infer<typeof listFactorsSchema>
 
 export const factorSchema = z
   .object({
@@ -61,6 +77,12 @@ export const factorSchema = z
     archived: z.boolean(),
   })
   .meta({ id: 'Factor' })
+
+export const factorPageSchema = z.object({
+  items: z.array(factorSchema).describe('Best match first'),
+  nextCursor: z.string().nullable(),
+})
+export type FactorPage = z.infer<typeof factorPageSchema>
 
 export const factorSourceSchema = z
   .object({

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { definePublicRoute } from '../../api/http-route'
-import { DomainError } from '../../lib/domain-error'
 
 export const healthRoute = definePublicRoute({
   operationId: 'getHealth',
@@ -9,9 +8,7 @@ export const healthRoute = definePublicRoute({
   path: '/health',
   responseBody: { 'application/json': z.object({ status: z.literal('ok') }) },
   async handle({ database, response }) {
-    await database.execute(sql`select 1`).catch(() => {
-      throw new DomainError('SERVICE_UNAVAILABLE', 'The database is unreachable')
-    })
+    await database.execute(sql`select 1`)
     response.json({ status: 'ok' })
   },
 })

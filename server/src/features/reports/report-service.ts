@@ -261,6 +261,8 @@ export async function reopenPeriod(
   { id, reason }: ReopenPeriodInput,
 ): Promise<Period> {
   await commitChange(dependencies, actor, async (transaction) => {
+    // A facility change locks only the open periods, so none may open while it runs.
+    await lockCompany(transaction, actor.companyId)
     const period = await lockPeriodRow(transaction, actor.companyId, id)
     const report = await lockLatestReport(transaction, id)
     if (report?.status !== 'approved') {

@@ -1,5 +1,6 @@
 import { MAX_TARGET_YEAR, MIN_PERIOD_YEAR, SCOPES } from '@scopebook/emissions'
 import { z } from 'zod'
+import { createPositiveAmountSchema } from '../../lib/input-schemas'
 import { scopeSchema } from '../../lib/output-schemas'
 
 const yearSchema = z.int().min(MIN_PERIOD_YEAR).max(MAX_TARGET_YEAR)
@@ -8,7 +9,7 @@ export const setTargetSchema = z
   .object({
     baseYear: yearSchema,
     targetYear: yearSchema,
-    reductionPercent: z.number().positive().max(100),
+    reductionPercent: createPositiveAmountSchema(100),
     scopes: z.array(scopeSchema).min(1).max(SCOPES.length),
   })
   .refine(({ baseYear, targetYear }) => targetYear > baseYear, {
