@@ -3,6 +3,7 @@ import { act } from '@testing-library/react-native'
 import { TextInput } from 'react-native'
 import { openSqlJsDatabase } from '@/dev/stand-ins/sql-js-database'
 import { FAKE_API_URL } from './fake-api'
+import { createMemoryPhotoStore } from './memory-photo-store'
 
 export function createMemoryTokenStore(credentials = null) {
   let value = credentials && JSON.stringify(credentials)
@@ -40,8 +41,15 @@ export async function createTestDevice(api, user, overrides = {}) {
     generateId: () => randomUUID(),
     decimalSeparator: '.',
     playSuccessHaptic: jest.fn(),
-    files: { pickSpreadsheet: jest.fn(async () => null), shareDownload: jest.fn(async () => {}) },
-    photoStore: { read: async (uri) => new Blob([uri]) },
+    files: {
+      pickSpreadsheet: jest.fn(async () => null),
+      shareDownload: jest.fn(async () => {}),
+      clearCache: jest.fn(async () => {}),
+    },
+    pickPhotos: jest.fn(async () => ['file:///picked.jpg']),
+    photoStore: createMemoryPhotoStore(),
+    PhotoViewer: ({ Header, initialIndex }) => <Header imageIndex={initialIndex} />,
+    openSettings: jest.fn(),
     DatePicker: ({ value, onChange }) => (
       <TextInput aria-label="Date" value={value} onChangeText={onChange} />
     ),

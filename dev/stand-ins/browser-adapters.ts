@@ -3,6 +3,9 @@ import { get, set } from 'idb-keyval'
 import type { Adapters } from '@/lib/device/adapters'
 import { BrowserDatePicker } from './browser-date-picker'
 import { browserFiles } from './browser-files'
+import { BrowserPhotoViewer } from './browser-photo-viewer'
+import { browserPhotoStore, clearObjectUrls, pickBrowserPhotos } from './browser-photos'
+import { openBrowserSettings } from './photo-permission'
 import { openSqlJsDatabase } from './sql-js-database'
 
 const SESSION_KEY = 'scopebook.session'
@@ -37,8 +40,11 @@ export function createBrowserAdapters(): Adapters {
     generateId: () => uuid.v4(),
     decimalSeparator: (0.5).toLocaleString().includes(',') ? ',' : '.',
     playSuccessHaptic: () => {},
-    files: browserFiles,
-    photoStore: { read: async (uri) => (await get(uri)) ?? null },
+    files: { ...browserFiles, clearCache: async () => clearObjectUrls() },
+    pickPhotos: pickBrowserPhotos,
+    photoStore: browserPhotoStore,
+    PhotoViewer: BrowserPhotoViewer,
+    openSettings: openBrowserSettings,
     DatePicker: BrowserDatePicker,
   }
 }

@@ -47,8 +47,10 @@ export function createPersistOptions(
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
       // By default a query whose last refetch failed is dropped, which is every query when offline.
-      shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && Date.now() - state.dataUpdatedAt < MAX_CACHED_QUERY_AGE_MS,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        !meta?.isTransient &&
+        state.data !== undefined &&
+        Date.now() - state.dataUpdatedAt < MAX_CACHED_QUERY_AGE_MS,
     },
   }
 }

@@ -32,12 +32,33 @@ export interface Files {
   pickSpreadsheet: () => Promise<PickedFile | null>
   /** Saves the response's body under `name` and opens the share sheet. */
   shareDownload: (response: Response, file: { name: string; mimeType: string }) => Promise<void>
+  /** Deletes downloaded files and photos, and the pickers' copies. */
+  clearCache: () => Promise<void>
 }
 
-/** Photos that are not on the server yet. A `uri` is relative, since iOS moves the app's container. */
+/** Photo files. A `uri` is relative, since iOS moves the app's container. */
 export interface PhotoStore {
+  /** Compresses a picked photo into a file that the system never deletes. Resolves to its `uri`. */
+  add: (pickedUri: string) => Promise<string>
   /** Resolves to a part for a `FormData`, or to null if the file does not exist. */
   read: (uri: string) => Promise<Blob | null>
+  /** Resolves to a URI for an `Image`, or to null if the file does not exist. */
+  findDisplayUri: (uri: string) => Promise<string | null>
+  remove: (uri: string) => Promise<void>
+  list: () => Promise<string[]>
+  /** The cache of the server's photos. Both resolve to a URI for an `Image`. */
+  findDownload: (key: string) => Promise<string | null>
+  saveDownload: (key: string, response: Response) => Promise<string>
+}
+
+export type PhotoSource = 'camera' | 'library'
+
+/** Shows photos full screen for as long as it is mounted. */
+export interface PhotoViewerProps {
+  uris: string[]
+  initialIndex: number
+  Header: ComponentType<{ imageIndex: number }>
+  onClose: () => void
 }
 
 /** An inline calendar. Dates are ISO (`YYYY-MM-DD`). */
@@ -59,7 +80,12 @@ export interface Adapters {
   decimalSeparator: DecimalSeparator
   playSuccessHaptic: () => void
   files: Files
+  /** Resolves to temporary URIs, and to none if the user cancels. */
+  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<string[] | 'denied'>
   photoStore: PhotoStore
+  PhotoViewer: ComponentType<PhotoViewerProps>
+  /** Opens the app's page in the system's settings. */
+  openSettings: () => void
   DatePicker: ComponentType<DatePickerProps>
 }
 

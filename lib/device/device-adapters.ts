@@ -5,13 +5,15 @@ import { getLocales } from 'expo-localization'
 import { uuid } from 'expo-modules-core'
 import * as SecureStore from 'expo-secure-store'
 import { fetch } from 'expo/fetch'
-import { BackHandler } from 'react-native'
+import { BackHandler, Linking } from 'react-native'
 import type { Adapters, TokenStore } from './adapters'
 import { resolveApiUrl } from './api-url'
 import { openDeviceDatabase } from './device-database'
 import { DeviceDatePicker } from './device-date-picker'
 import { deviceFiles } from './device-files'
+import { pickDevicePhotos } from './device-photo-picker'
 import { devicePhotoStore } from './device-photo-store'
+import { DevicePhotoViewer } from './device-photo-viewer'
 
 const SESSION_KEY = 'scopebook.session'
 // "This device only" keeps the tokens out of backups.
@@ -52,7 +54,10 @@ export function createDeviceAdapters(): Adapters {
     playSuccessHaptic: () =>
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     files: deviceFiles,
+    pickPhotos: pickDevicePhotos,
     photoStore: devicePhotoStore,
+    PhotoViewer: DevicePhotoViewer,
+    openSettings: () => void Linking.openSettings(),
     DatePicker: DeviceDatePicker,
   }
 }

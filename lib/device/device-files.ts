@@ -3,6 +3,26 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import type { Files } from './adapters'
 
+/** Every directory under the cache directory that may hold a company's data. */
+export const CACHE_DIRECTORY_NAMES = {
+  downloads: 'downloads',
+  photos: 'photos',
+  documentPicker: 'DocumentPicker',
+  imagePicker: 'ImagePicker',
+  imageManipulator: 'ImageManipulator',
+}
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name)
+  if (directory.exists) directory.delete()
+}
+
+/** Streams, since on Android expo/fetch's `arrayBuffer` never settles if the connection drops. */
+export async function writeResponseBody(response: Response, file: File): Promise<void> {
+  file.create({ intermediates: true })
+  await response.body?.pipeTo(file.writableStream())
+}
+
 export const deviceFiles: Files = {
   async pickSpreadsheet() {
     // Any type: Android's providers label CSV files with many different MIME types.
@@ -14,11 +34,11 @@ export const deviceFiles: Files = {
 
   async shareDownload(response, { name, mimeType }) {
     // Only the latest download is kept. The receiving app may read it after the sheet has closed.
-    const directory = new Directory(Paths.cache, 'downloads')
-    if (directory.exists) directory.delete()
-    const file = new File(directory, name)
-    file.create({ intermediates: true })
-    await response.body?.pipeTo(file.writableStream())
+    deleteCacheDirectory(CACHE_DIRECTORY_NAMES.downloads)
+    const file = new File(Paths.cache, CACHE_DIRECTORY_NAMES.downloads, name)
+    await writeResponseBody(response, file)
     await shareAsync(file.uri, { mimeType, dialogTitle: name })
   },
+
+  clearCache: async () => Object.values(CACHE_DIRECTORY_NAMES).forEach(deleteCacheDirectory),
 }

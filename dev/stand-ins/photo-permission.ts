@@ -1,0 +1,17 @@
+const STORAGE_KEY = 'scopebook.photoPermission'
+
+export function isPhotoPermissionDenied(): boolean {
+  return localStorage.getItem(STORAGE_KEY) === 'denied'
+}
+
+export function setPhotoPermissionDenied(isDenied: boolean): void {
+  localStorage.setItem(STORAGE_KEY, isDenied ? 'denied' : 'granted')
+  window.dispatchEvent(new Event('storage'))
+}
+
+/** Stands in for the app's page in the system's settings. */
+export function openBrowserSettings(): void {
+  if (window.confirm('Allow Scopebook to use the camera and photos?')) {
+    setPhotoPermissionDenied(false)
+  }
+}
