@@ -9,11 +9,19 @@ import {
   type GwpSet,
   type ReportedGas,
 } from '@scopebook/emissions'
-import type { EntryRow } from '../../db/schema'
 import type { OutputCell, OutputColumn } from '../../lib/spreadsheet/output-table'
+import type { EntryValues } from '../entries/entry-values'
 import { ENTRY_HEADERS } from './entry-headers'
 
-export type ExportedEntry = EntryRow & { facilityName: string; createdByName: string }
+export type ExportedEntry = Omit<EntryValues, 'facilityId' | 'photoKeys'> & {
+  id: string
+  facilityName: string
+  photoCount: number
+  createdByName: string
+  /** `YYYY-MM-DD HH:MM:SS` in UTC. */
+  createdAt: string
+  updatedAt: string
+}
 
 interface RowSource {
   entry: ExportedEntry
@@ -42,10 +50,6 @@ function findGasLine({ emissions }: RowSource, gas: ReportedGas): GasLine | unde
 
 function defineGasColumn(header: string, gas: ReportedGas, field: keyof GasLine): ExportColumn {
   return defineColumn(header, (source) => findGasLine(source, gas)?.[field] ?? null)
-}
-
-function formatUtcTime(instant: Date): string {
-  return instant.toISOString().slice(0, 19).replace('T', ' ')
 }
 
 const ACTIVITY_COLUMNS = [
@@ -123,10 +127,10 @@ const SCOPE_2_COLUMNS = [
 ]
 
 const RECORD_COLUMNS = [
-  defineColumn('Photos', ({ entry }) => entry.photoKeys.length),
+  defineColumn('Photos', ({ entry }) => entry.photoCount),
   defineColumn('Entered by', ({ entry }) => entry.createdByName, 22),
-  defineColumn('Entered at (UTC)', ({ entry }) => formatUtcTime(entry.createdAt), 20),
-  defineColumn('Last changed at (UTC)', ({ entry }) => formatUtcTime(entry.updatedAt)),
+  defineColumn('Entered at (UTC)', ({ entry }) => entry.createdAt, 20),
+  defineColumn('Last changed at (UTC)', ({ entry }) => entry.updatedAt),
   defineColumn(ENTRY_HEADERS.entryId, ({ entry }) => entry.id, 38),
 ]
 

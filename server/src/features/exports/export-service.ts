@@ -1,8 +1,7 @@
 import { formatPeriodLabel, type EmissionFactor } from '@scopebook/emissions'
 import { Semaphore, withTimeout } from 'async-mutex'
-import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import { readSnapshot, type Database, type Transaction } from '../../db/client'
-import { entries, facilities, users, type PeriodRow } from '../../db/schema'
+import type { PeriodRow } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { DomainError } from '../../lib/domain-error'
 import type { OutputCell, OutputTable } from '../../lib/spreadsheet/output-table'
@@ -10,9 +9,9 @@ import { getFactor } from '../factors/factor-service'
 import { getGwpSet } from '../factors/library-service'
 import { getPeriodRow } from '../periods/period-access-service'
 import { getPeriodTotals } from '../totals/totals-service'
-import { EXPORT_COLUMNS, toExportRow, type ExportedEntry } from './export-columns'
+import { readEntryBatches } from './entry-cursor-service'
+import { EXPORT_COLUMNS, toExportRow } from './export-columns'
 
-const BATCH_SIZE = 500
 /** An export holds one of the pool's 10 connections for as long as its download takes. */
 export const MAX_CONCURRENT_EXPORTS = 4
 const SLOT_TIMEOUT_MS = 15_000
@@ -23,28 +22,6 @@ const exportSlots = withTimeout(
   new DomainError('EXPORT_BUSY', `No export slot became free within ${SLOT_TIMEOUT_MS} ms`),
 )
 
-function selectBatch(
-  snapshot: Transaction,
-  periodId: string,
-  previous: ExportedEntry | undefined,
-): Promise<ExportedEntry[]> {
-  const sortKey = [entries.year, entries.month, entries.sequence]
-  const isAfterPrevious =
-    previous && sql`${sortKey} > ${[previous.year, previous.month, previous.sequence]}`
-  return snapshot
-    .select({
-      ...getTableColumns(entries),
-      facilityName: facilities.name,
-      createdByName: users.fullName,
-    })
-    .from(entries)
-    .innerJoin(facilities, eq(facilities.id, entries.facilityId))
-    .innerJoin(users, eq(users.id, entries.createdBy))
-    .where(and(eq(entries.periodId, periodId), isAfterPrevious))
-    .orderBy(...sortKey)
-    .limit(BATCH_SIZE)
-}
-
 async function* generateRowBatches(
   snapshot: Transaction,
   period: PeriodRow,
@@ -52,8 +29,7 @@ async function* generateRowBatches(
   const gwpSet = await getGwpSet(snapshot, period.gwpSetId)
   const factorsById = new Map<string, EmissionFactor>()
 
-  let batch = await selectBatch(snapshot, period.id, undefined)
-  while (batch.length > 0) {
+  for await (const batch of readEntryBatches(snapshot, period.id)) {
     const rows: OutputCell[][] = []
     for (const entry of batch) {
       const factor =
@@ -63,7 +39,6 @@ async function* generateRowBatches(
       rows.push(toExportRow(entry, factor, gwpSet))
     }
     yield rows
-    batch = await selectBatch(snapshot, period.id, batch.at(-1))
   }
 }
 
