@@ -1,5 +1,6 @@
 import { assertResponseOk, MissingPhotoError } from '@/lib/api/errors'
 import { FILE_TIMEOUT_MS, type SendRequest } from '@/lib/api/transport'
+import type { JsonResponse } from '@/lib/api/types'
 import type { PhotoStore } from '@/lib/device/adapters'
 
 /** Resolves to the photo's key. Repeating an upload gives the same key. */
@@ -13,6 +14,6 @@ export async function uploadPhoto(
   const body = new FormData()
   body.append('file', content)
   const response = await send('/media', { method: 'POST', body, timeoutMs: FILE_TIMEOUT_MS })
-  const { key }: { key: string } = await (await assertResponseOk(response)).json()
+  const { key }: JsonResponse<'uploadPhoto'> = await (await assertResponseOk(response)).json()
   return key
 }

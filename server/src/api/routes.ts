@@ -11,6 +11,7 @@ import { factorRouter, gwpSetRouter } from '../features/factors/factor-router'
 import { healthRoute } from '../features/health/health-routes'
 import { importRouter } from '../features/imports/import-router'
 import { importRoutes } from '../features/imports/import-routes'
+import { mediaRoutes } from '../features/media/media-routes'
 import { memberRouter } from '../features/members/member-router'
 import { periodRouter } from '../features/periods/period-router'
 import { reportRouter } from '../features/reports/report-router'
@@ -37,4 +38,10 @@ export const appRouter = createRouter({
   user: userRouter,
 })
 
-export const httpRoutes: HttpRoute[] = [healthRoute, ...authRoutes, exportRoute, ...importRoutes]
+export const httpRoutes: HttpRoute[] = [
+  healthRoute,
+  ...authRoutes,
+  exportRoute,
+  ...importRoutes,
+  ...mediaRoutes,
+]

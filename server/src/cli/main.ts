@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import { runEntryPoint } from '../lib/process-lifecycle'
 import { addCompanyCommands } from './company-commands'
 import { addDeletionRequestCommands } from './deletion-request-commands'
+import { addMediaCommands } from './media-commands'
 import { addUserCommands } from './user-commands'
 
 const program = new Command('scopebook')
@@ -14,6 +15,7 @@ const program = new Command('scopebook')
 addCompanyCommands(program)
 addUserCommands(program)
 addDeletionRequestCommands(program)
+addMediaCommands(program)
 
 await runEntryPoint(async () => {
   await program.parseAsync()
