@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import { fileURLToPath } from 'node:url'
 import { createDatabase } from '../src/db/client'
+import type { Dependencies } from '../src/dependencies'
 import { DEFAULT_TOKEN_LIFETIMES } from '../src/features/auth/token-service'
 import { createFileStore } from '../src/lib/file-store'
 import { runEntryPoint, shutDownOnSignal } from '../src/lib/process-lifecycle'
@@ -31,17 +32,18 @@ await runEntryPoint(async () => {
 
   const logger = createDevelopmentLogger()
   const database = createDatabase(databaseUrl, logger)
-  await prepareDatabase(database)
-  await seedEmptyDatabase(database)
-
-  const server = createDevelopmentApp({
+  const dependencies: Dependencies = {
     database,
     logger,
-    fileStore: createFileStore(process.env.MEDIA_DIRECTORY ?? DEFAULT_MEDIA_DIRECTORY),
+    fileStore: createFileStore(process.env.MEDIA_DIRECTORY || DEFAULT_MEDIA_DIRECTORY),
     tokenLifetimes: { ...DEFAULT_TOKEN_LIFETIMES, accessSeconds: ACCESS_TOKEN_SECONDS },
     trustedProxyCount: 0,
     requiresHttps: false,
-  }).listen(Number(process.env.PORT ?? DEFAULT_PORT))
+  }
+  await prepareDatabase(database)
+  await seedEmptyDatabase(dependencies)
+
+  const server = createDevelopmentApp(dependencies).listen(Number(process.env.PORT || DEFAULT_PORT))
   await once(server, 'listening')
 
   printStartupMessage((server.address() as AddressInfo).port)

@@ -1,3 +1,4 @@
+import type { EntryFields } from '../../src/features/entries/entry-schemas'
 import type { CreateFacilityInput } from '../../src/features/facilities/facility-schemas'
 
 /** Relative weights from January to December. A month with weight 0 has no entry. */
@@ -7,6 +8,7 @@ const SEASONS = {
   building: [9.6, 9, 8.6, 7.9, 7.6, 7.9, 8.3, 8.1, 7.7, 8.2, 8.9, 9.5],
   travel: [7, 8, 11, 9, 10, 9, 6, 5, 11, 11, 9, 6],
   quarterly: [0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 1],
+  annualService: [0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0],
 }
 
 export interface DemoActivity {
@@ -16,6 +18,8 @@ export interface DemoActivity {
   monthWeights: number[]
   /** Keyed by month. */
   notes?: Record<number, string>
+  /** Changes an entry of the latest year, or drops it by returning null. */
+  reviseLatestYear?: (fields: EntryFields) => EntryFields | null
 }
 
 export interface DemoFacility extends CreateFacilityInput {
@@ -28,6 +32,7 @@ const SERIES = {
   diesel: 'desnz-1_101_1011_8-mobile_fuel',
   petrol: 'desnz-1_101_1017_8-mobile_fuel',
   lpg: 'desnz-1_100_1003_8-mobile_fuel',
+  refrigerant: 'desnz-3_201_2156_3-refrigerants',
   districtHeat: 'desnz-10_401_4003_5-heating_cooling',
   flights: 'desnz-21_316_3180_11-flights',
   rail: 'desnz-25_315_3147_11-business_travel',
@@ -47,6 +52,26 @@ function defineActivity(
   return { seriesId, annualQuantity, monthWeights: SEASONS[season], notes }
 }
 
+function addCertificate(fields: EntryFields): EntryFields {
+  const coveredQuantity = Math.round(fields.quantity * 0.4)
+  return { ...fields, marketInstrument: { type: 'certificate', coveredQuantity, kgCo2ePerUnit: 0 } }
+}
+
+function estimateDecember(fields: EntryFields): EntryFields {
+  if (fields.month !== 12) return fields
+  return { ...fields, isEstimated: true, note: 'Estimated until the December invoice arrives.' }
+}
+
+// These two leave findings for the data checks.
+
+function omitMonth(month: number): DemoActivity['reviseLatestYear'] {
+  return (fields) => (fields.month === month ? null : fields)
+}
+
+function mistypeMay(fields: EntryFields): EntryFields {
+  return fields.month === 5 ? { ...fields, quantity: fields.quantity * 10 } : fields
+}
+
 export const DEMO_FACILITIES: DemoFacility[] = [
   {
     name: 'Gdańsk plant',
@@ -55,14 +80,20 @@ export const DEMO_FACILITIES: DemoFacility[] = [
     city: 'Gdańsk',
     areaM2: 8400,
     activities: [
-      defineActivity('eea-PL-electricity', 760_000, 'production', {
-        8: 'Two-week summer shutdown of the press line.',
-        12: 'Main meter and the compressor room sub-meter.',
-      }),
+      {
+        ...defineActivity('eea-PL-electricity', 760_000, 'production', {
+          8: 'Two-week summer shutdown of the press line.',
+          12: 'Main meter and the compressor room sub-meter.',
+        }),
+        reviseLatestYear: addCertificate,
+      },
       defineActivity(SERIES.naturalGasKwh, 900_000, 'heating', {
         1: 'Hall heating and the curing oven, from the January invoice.',
       }),
       defineActivity(SERIES.lpg, 6000, 'production', { 3: 'Forklift cylinders.' }),
+      defineActivity(SERIES.refrigerant, 4.5, 'annualService', {
+        6: 'Chiller top-up, from the service report.',
+      }),
       defineActivity(SERIES.truckFreight, 620_000, 'production', {
         10: "From the carrier's monthly statement.",
       }),
@@ -79,7 +110,10 @@ export const DEMO_FACILITIES: DemoFacility[] = [
     city: 'Rotterdam',
     areaM2: 5200,
     activities: [
-      defineActivity('eea-NL-electricity', 210_000, 'building'),
+      {
+        ...defineActivity('eea-NL-electricity', 210_000, 'building'),
+        reviseLatestYear: omitMonth(7),
+      },
       defineActivity(SERIES.naturalGasM3, 24_000, 'heating', { 11: 'Meter read on the 30th.' }),
       defineActivity(SERIES.diesel, 26_000, 'production', {
         12: 'Fuel card statement, six delivery vans.',
@@ -94,8 +128,11 @@ export const DEMO_FACILITIES: DemoFacility[] = [
     city: 'Hamburg',
     areaM2: 1350,
     activities: [
-      defineActivity('eea-DE-electricity', 62_000, 'building'),
-      defineActivity(SERIES.districtHeat, 110_000, 'heating'),
+      { ...defineActivity('eea-DE-electricity', 62_000, 'building'), reviseLatestYear: mistypeMay },
+      {
+        ...defineActivity(SERIES.districtHeat, 110_000, 'heating'),
+        reviseLatestYear: estimateDecember,
+      },
       defineActivity(SERIES.petrol, 7000, 'travel'),
       defineActivity(SERIES.flights, 260_000, 'travel', {
         3: 'Supplier audits in Porto and Turin.',
@@ -115,7 +152,10 @@ export const DEMO_FACILITIES: DemoFacility[] = [
     areaM2: 620,
     activities: [
       defineActivity('eea-FR-electricity', 85_000, 'building'),
-      defineActivity(SERIES.naturalGasKwh, 70_000, 'heating'),
+      {
+        ...defineActivity(SERIES.naturalGasKwh, 70_000, 'heating'),
+        reviseLatestYear: omitMonth(10),
+      },
     ],
   },
 ]

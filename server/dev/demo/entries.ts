@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { EmissionFactor } from '@scopebook/emissions'
+import { selectEdition, type EmissionFactor } from '@scopebook/emissions'
 import { loadFactorLibrary } from '@scopebook/emissions/library'
 import { eq } from 'drizzle-orm'
 import type { Database } from '../../src/db/client'
@@ -10,6 +10,7 @@ import { deriveEntryValues } from '../../src/features/entries/entry-values'
 import { getGwpSet } from '../../src/features/factors/library-service'
 import { lockPeriodRow } from '../../src/features/periods/period-access-service'
 import type { Actor } from '../../src/lib/actor'
+import { requireFound } from '../../src/lib/domain-error'
 import { computeSha256 } from '../../src/lib/hash'
 import type { DemoActivity } from './activities'
 
@@ -24,16 +25,14 @@ export interface DemoYear {
   year: number
   /** 0 for the oldest year. */
   yearIndex: number
+  isLatest: boolean
 }
 
-/** The edition of `year`, or else the latest earlier one. */
 function findFactor(seriesId: string, year: number): EmissionFactor {
-  const [factor] = loadFactorLibrary()
-    .factors.filter((factor) => factor.seriesId === seriesId && !factor.archived)
-    .filter((factor) => factor.year <= year)
-    .sort((first, second) => second.year - first.year)
-  if (!factor) throw new Error(`The library has no edition of ${seriesId} for ${year} or earlier`)
-  return factor
+  const editions = loadFactorLibrary().factors.filter(
+    (factor) => factor.seriesId === seriesId && !factor.archived,
+  )
+  return requireFound(selectEdition(editions, year), 'Factor series', seriesId)
 }
 
 /** A multiplier near 1 that depends on `seed` alone, so every seeded database is the same. */
@@ -44,8 +43,8 @@ function computeVariation(seed: string): number {
 
 export function buildActivityEntries(
   facilityId: string,
-  { seriesId, annualQuantity, monthWeights, notes }: DemoActivity,
-  { year, yearIndex }: DemoYear,
+  { seriesId, annualQuantity, monthWeights, notes, reviseLatestYear }: DemoActivity,
+  { year, yearIndex, isLatest }: DemoYear,
 ): DemoEntry[] {
   const factor = findFactor(seriesId, year)
   const totalWeight = monthWeights.reduce((sum, weight) => sum + weight)
@@ -56,9 +55,8 @@ export function buildActivityEntries(
     const month = monthIndex + 1
     const variation = computeVariation(`${seriesId} ${annualQuantity} ${yearIndex} ${month}`)
     const quantity = quantityPerWeight * weight * variation
-    return {
+    const regular: EntryFields = {
       facilityId,
-      factor,
       factorId: factor.id,
       month,
       quantity: Number(quantity.toFixed(quantity < 100 ? 1 : 0)),
@@ -68,6 +66,8 @@ export function buildActivityEntries(
       isEstimated: false,
       marketInstrument: null,
     }
+    const fields = isLatest && reviseLatestYear ? reviseLatestYear(regular) : regular
+    return fields ? [{ ...fields, factor }] : []
   })
 }
 
