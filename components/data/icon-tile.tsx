@@ -1,4 +1,5 @@
 import { CATEGORY_DETAILS, type Category, type FacilityType } from '@scopebook/emissions'
+import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { getInitials } from '@/lib/format/text'
@@ -42,13 +43,27 @@ export function FacilityTile({ type }: { type: FacilityType }): ReactElement {
   return <IconTile icon={FACILITY_ICONS[type]} />
 }
 
-export function Avatar({ fullName }: { fullName: string }): ReactElement {
+export function Avatar({
+  fullName,
+  isLarge = false,
+}: {
+  fullName: string
+  isLarge?: boolean
+}): ReactElement {
   return (
     <View
       aria-hidden
-      className="h-10 w-10 items-center justify-center rounded-full bg-primary-surface"
+      className={clsx(
+        'items-center justify-center rounded-full bg-primary-surface',
+        isLarge ? 'h-[72px] w-[72px]' : 'h-10 w-10',
+      )}
     >
-      <Text variant="small" weight="semibold" color="primary" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={isLarge ? 'tabTitle' : 'small'}
+        weight="semibold"
+        color="primary"
+        maxFontSizeMultiplier={1.2}
+      >
         {getInitials(fullName)}
       </Text>
     </View>

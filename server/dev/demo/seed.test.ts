@@ -46,7 +46,7 @@ it("approves the oldest year's report with every required disclosure", async () 
 it('leaves one unusual amount and two missing months in the latest year', async () => {
   const { items } = await admin.query('check.list', { periodId: periods[0].id })
 
-  expect(items.map(({ kind }) => kind)).toEqual([
+  expect(items.map(({ details }) => details.kind)).toEqual([
     'unusual_amount',
     'missing_month',
     'missing_month',

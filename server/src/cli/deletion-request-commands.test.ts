@@ -10,6 +10,7 @@ import {
   DIESEL_FACTOR_INPUT,
 } from '../../test/fixtures'
 import { runCliForJson } from '../../test/processes'
+import { TEMPLATE_HEADER } from '../../test/spreadsheets'
 import { startTestServer } from '../../test/test-server'
 import { reports } from '../db/schema'
 
@@ -70,6 +71,15 @@ async function mentionUserEverywhere() {
   await company.createEntry({ facilityId: facility.id, factorId: factor.id, note: text })
   const { id } = await company.createEntry({ note: `Deleted.\n${text}` })
   await user.mutate('entry.delete', { id })
+  await user
+    .post('/imports')
+    .field('periodId', company.period.id)
+    .attach(
+      'file',
+      Buffer.from(`${TEMPLATE_HEADER}\n${company.facility.name},2025-04,Test diesel,5,L,${text}`),
+      `${user.fullName}.csv`,
+    )
+    .expect(200)
   await user.mutate('disclosures.update', {
     periodId: company.period.id,
     values: { responsibleUserId: user.userId, methodNotes: text },
@@ -80,7 +90,13 @@ async function mentionUserEverywhere() {
 describe('complete-deletion-request', () => {
   it('leaves the name and the e-mail nowhere in the database', async () => {
     await mentionUserEverywhere()
-    expect(await findPersonalData()).toContain('report_snapshots.content')
+    expect(await findPersonalData()).toEqual(
+      expect.arrayContaining([
+        'imports.file_name',
+        'report_snapshots.content',
+        'staged_entries.note',
+      ]),
+    )
 
     await eraseUser()
 
