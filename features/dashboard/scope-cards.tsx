@@ -1,0 +1,103 @@
+import { SCOPE_DETAILS } from '@scopebook/emissions'
+import type { ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
+import { ScopeDot } from '@/components/data/scope-bar'
+import { Card } from '@/components/ui/card'
+import { Text } from '@/components/ui/text'
+import { useFormat } from '@/lib/format/use-format'
+import { getScopeColorName, useColors } from '@/lib/theme/theme'
+import type { DashboardCardProps } from './card-props'
+
+const DONUT_RADIUS = 56
+const DONUT_THICKNESS = 17
+
+export function ScopeSplitCard({ dashboard, onOpenEntries }: DashboardCardProps): ReactElement {
+  const colors = useColors()
+  const { formatTonnes } = useFormat()
+  const slices = dashboard.scopes
+    .filter(({ co2eKg }) => co2eKg > 0)
+    .map(({ scope, co2eKg }) => ({ value: co2eKg, color: colors[getScopeColorName(scope)] }))
+
+  return (
+    <Card title="By scope">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
+        {slices.length > 0 && (
+          <View aria-hidden className="pointer-events-none">
+            <PieChart
+              donut
+              data={slices}
+              radius={DONUT_RADIUS}
+              innerRadius={DONUT_RADIUS - DONUT_THICKNESS}
+              innerCircleColor={colors.card}
+              strokeColor={colors.card}
+              strokeWidth={slices.length > 1 ? 2 : 0}
+            />
+          </View>
+        )}
+        <View className="grow basis-44">
+          {dashboard.scopes.map(({ scope, co2eKg, percent }) => (
+            <Pressable
+              key={scope}
+              role="button"
+              onPress={() => onOpenEntries({ scope })}
+              className="min-h-11 justify-center py-0.5 active:opacity-60"
+            >
+              <View className="flex-row items-center gap-2">
+                <ScopeDot scope={scope} />
+                <Text variant="small" weight="semibold" className="flex-1">
+                  {SCOPE_DETAILS[scope].label}
+                </Text>
+                <Text variant="small" weight="semibold">
+                  {percent === null ? '—' : `${percent}%`}
+                </Text>
+              </View>
+              <View className="flex-row flex-wrap justify-between gap-x-2 pl-4">
+                <Text variant="caption" color="muted">
+                  {SCOPE_DETAILS[scope].summary}
+                </Text>
+                <Text variant="caption" color="muted">{`${formatTonnes(co2eKg)} t`}</Text>
+              </View>
+            </Pressable>
+          ))}
+        </View>
+      </View>
+    </Card>
+  )
+}
+
+export function Scope2Card({ dashboard, onOpenEntries }: DashboardCardProps): ReactElement | null {
+  const { formatTonnes } = useFormat()
+  const { locationCo2eKg, marketCo2eKg } = dashboard.scope2
+  if (locationCo2eKg === 0 && marketCo2eKg === 0) return null
+
+  const methods = [
+    { label: 'Location-based', basis: 'Grid averages', co2eKg: locationCo2eKg },
+    { label: 'Market-based', basis: 'Your contracts', co2eKg: marketCo2eKg },
+  ]
+  return (
+    <Card title="Purchased energy, two ways">
+      <View className="flex-row flex-wrap gap-2">
+        {methods.map(({ label, basis, co2eKg }) => (
+          <Pressable
+            key={label}
+            role="button"
+            onPress={() => onOpenEntries({ scope: 2 })}
+            className="grow basis-28 rounded-xl bg-scope-2-surface p-3 active:opacity-70"
+          >
+            <Text variant="caption" weight="medium">
+              {label}
+            </Text>
+            <Text variant="section">{`${formatTonnes(co2eKg)} t`}</Text>
+            <Text variant="caption" color="muted">
+              {basis}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+      <Text variant="caption" color="muted">
+        Your total uses the location-based figure. The two are never added.
+      </Text>
+    </Card>
+  )
+}

@@ -1,0 +1,53 @@
+import {
+  CATEGORIES,
+  findPeriodMonth,
+  SCOPES,
+  type Category,
+  type Scope,
+} from '@scopebook/emissions'
+import { router, type Href } from 'expo-router'
+import type { Facility, Period } from '@/lib/api/types'
+
+export interface EntryFilters {
+  facilityId?: string
+  scope?: Scope
+  category?: Category
+  month?: number
+}
+
+export type EntryFilterParams = Partial<Record<keyof EntryFilters, string>>
+
+/** Ignores a value that names nothing, such as a deleted facility or a month of another period. */
+export function parseEntryFilters(
+  params: EntryFilterParams,
+  period: Period,
+  facilities: Facility[] | undefined,
+): EntryFilters {
+  const isFacilityKnown = facilities?.some(({ id }) => id === params.facilityId) ?? true
+  return {
+    facilityId: isFacilityKnown ? params.facilityId : undefined,
+    scope: SCOPES.find((scope) => String(scope) === params.scope),
+    category: CATEGORIES.find((category) => category === params.category),
+    month: findPeriodMonth(period, Number(params.month))?.month,
+  }
+}
+
+export function hasActiveFilter(filters: EntryFilters): boolean {
+  return Object.values(filters).some((value) => value !== undefined)
+}
+
+/** Names every key, so that `router.setParams` removes the filters that are not set. */
+export function toFilterParams(filters: EntryFilters): EntryFilterParams {
+  const { facilityId, scope, category, month } = filters
+  return { facilityId, scope: scope?.toString(), category, month: month?.toString() }
+}
+
+export function getEntriesHref(filters: EntryFilters): Href {
+  return { pathname: '/entries', params: toFilterParams(filters) }
+}
+
+/** Opens the entry wizard with the facility preselected, unless it is archived. */
+export function openEntryWizard(period: Period, facility?: Facility): void {
+  const facilityId = facility?.archived ? undefined : facility?.id
+  router.push({ pathname: '/entries/new', params: { periodId: period.id, facilityId } })
+}
