@@ -1,6 +1,9 @@
 import {
   CATEGORIES,
+  CATEGORY_DETAILS,
   findPeriodMonth,
+  getMonthName,
+  SCOPE_DETAILS,
   SCOPES,
   type Category,
   type Scope,
@@ -34,6 +37,20 @@ export function parseEntryFilters(
 
 export function hasActiveFilter(filters: EntryFilters): boolean {
   return Object.values(filters).some((value) => value !== undefined)
+}
+
+/** Returns "Hamburg office · Scope 1 · March". */
+export function describeEntryFilters(
+  { scope, category, month }: EntryFilters,
+  facility: Facility | undefined,
+): string {
+  const labels = [
+    facility?.name,
+    scope && SCOPE_DETAILS[scope].label,
+    category && CATEGORY_DETAILS[category].label,
+    month && getMonthName(month),
+  ]
+  return labels.filter(Boolean).join(' · ')
 }
 
 /** Names every key, so that `router.setParams` removes the filters that are not set. */

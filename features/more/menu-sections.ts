@@ -9,6 +9,23 @@ interface MenuItem {
   permission: Permission
 }
 
+export const SPREADSHEET_MENU_ITEMS: MenuItem[] = [
+      {
+        title: 'Import a spreadsheet',
+        subtitle: 'Add many entries from CSV or Excel',
+        icon: 'cloud-upload-outline',
+        path: '/import',
+        permission: 'canEdit',
+      },
+      {
+        title: 'Export entries',
+        subtitle: 'Every line, ready for a verifier',
+        icon: 'download-outline',
+        path: '/export',
+        permission: 'canExport',
+      },
+    ]
+
 export const MENU_SECTIONS: { title: string; items: MenuItem[] }[] = [
   {
     title: 'Inventory',
@@ -45,22 +62,7 @@ export const MENU_SECTIONS: { title: string; items: MenuItem[] }[] = [
   },
   {
     title: 'Spreadsheets',
-    items: [
-      {
-        title: 'Import a spreadsheet',
-        subtitle: 'Add many entries from CSV or Excel',
-        icon: 'cloud-upload-outline',
-        path: '/import',
-        permission: 'canEdit',
-      },
-      {
-        title: 'Export entries',
-        subtitle: 'Every line, ready for a verifier',
-        icon: 'download-outline',
-        path: '/export',
-        permission: 'canExport',
-      },
-    ],
+    items: SPREADSHEET_MENU_ITEMS,
   },
   {
     title: 'Company',

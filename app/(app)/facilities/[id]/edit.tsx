@@ -1,0 +1,1 @@
+export { EditFacilityScreen as default } from '@/features/facilities/facility-form-screen'

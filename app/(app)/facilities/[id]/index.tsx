@@ -1,0 +1,1 @@
+export { FacilityDetailScreen as default } from '@/features/facilities/facility-detail-screen'

@@ -1,0 +1,1 @@
+export { NewFacilityScreen as default } from '@/features/facilities/facility-form-screen'

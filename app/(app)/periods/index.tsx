@@ -1,0 +1,1 @@
+export { PeriodsScreen as default } from '@/features/periods/periods-screen'
