@@ -1,5 +1,5 @@
 import type { Handlers } from './fake-api'
-import { buildEntry, buildFacility, buildFactor, buildPeriod } from './fixtures'
+import { buildDashboard, buildEntry, buildFacility, buildFactor, buildPeriod } from './fixtures'
 
 /** A company with one facility, one open period, one factor and one entry. */
 export const DEFAULT_HANDLERS: Handlers = {
@@ -11,6 +11,7 @@ export const DEFAULT_HANDLERS: Handlers = {
     inspectEntry: () => ({ unusualAmount: null, duplicateCount: 0 }),
   },
   target: { get: () => ({ progress: null, yearTotals: [] }) },
+  dashboard: { get: () => buildDashboard() },
   period: { list: () => ({ items: [buildPeriod()] }) },
   facility: {
     list: () => ({ items: [buildFacility()] }),

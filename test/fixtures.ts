@@ -115,3 +115,30 @@ export function buildEntry(overrides = {}): Entry {
     ...overrides,
   }
 }
+
+/** The totals of the entry that `buildEntry` returns. */
+export function buildDashboard(overrides = {}): Schemas['Dashboard'] {
+  const { id, name, areaM2, co2eKg, totalsByScope } = buildFacility()
+  return {
+    totalCo2eKg: co2eKg,
+    entryCount: 1,
+    estimatedCo2eKg: 0,
+    months: Array.from({ length: 12 }, (_, index) => ({
+      year: 2025,
+      month: index + 1,
+      co2eKg: index === 2 ? co2eKg : null,
+      previousCo2eKg: null,
+    })),
+    previousPeriod: null,
+    comparison: null,
+    scopes: [
+      { scope: 1, co2eKg, percent: 100 },
+      { scope: 2, co2eKg: 0, percent: 0 },
+      { scope: 3, co2eKg: 0, percent: 0 },
+    ],
+    scope2: { locationCo2eKg: 0, marketCo2eKg: 0 },
+    categories: [{ category: 'mobile_fuel', co2eKg }],
+    facilities: [{ id, name, areaM2, co2eKg, totalsByScope }],
+    ...overrides,
+  }
+}

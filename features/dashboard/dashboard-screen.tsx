@@ -8,12 +8,17 @@ import { QueryContent } from '@/components/data/query-content'
 import { FloatingAddButton } from '@/components/layout/floating-add-button'
 import { BrandStatusBar } from '@/components/layout/screen'
 import { LIST_STYLE, PAGE_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
-import { getEntriesHref, openEntryWizard, type EntryFilters } from '@/features/entries/entry-filters'
+import {
+  getEntriesHref,
+  openEntryWizard,
+  type EntryFilters,
+} from '@/features/entries/entry-filters'
 import { NoEntriesState } from '@/features/entries/no-entries-state'
 import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useFacilities } from '@/features/facilities/use-facilities'
 import { LockNotice } from '@/features/periods/lock-notice'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
+import { QueueNotice } from '@/features/queue/queue-notice'
 import { useTRPC } from '@/lib/api/trpc'
 import { DashboardCards, DashboardSkeleton } from './dashboard-cards'
 import { COMPACT_HEADER_HEIGHT, CompactHeader, DashboardHeader } from './dashboard-header'
@@ -47,6 +52,7 @@ export function DashboardScreen(): ReactElement {
     return (
       <>
         <LockNotice period={period} />
+        <QueueNotice periodId={period.id} facilityId={facilityId} />
         <QueryContent query={query} skeleton={<DashboardSkeleton />}>
           {(data) =>
             data.entryCount === 0 ? (

@@ -53,7 +53,9 @@ function AxisLabels({ axis }: { axis: Axis }) {
     >
       {axis.ticks.map((tick) => (
         <Text key={tick} variant="caption" color="muted" allowFontScaling={false}>
-          {tick === axis.ticks.at(-1) ? `${formatExact(tick)} ${axis.unitSymbol}` : formatExact(tick)}
+          {tick === axis.ticks.at(-1)
+            ? `${formatExact(tick)} ${axis.unitSymbol}`
+            : formatExact(tick)}
         </Text>
       ))}
     </View>

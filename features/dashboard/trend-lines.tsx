@@ -4,7 +4,6 @@ import { useColors } from '@/lib/theme/theme'
 import { AXIS_SECTION_COUNT, listValueRanges, type TrendMonth } from './trend-data'
 
 export const PLOT_HEIGHT = 120
-/** The chart library leaves this much space above its top rule. */
 export const PLOT_TOP = 10
 
 interface TrendLinesProps {
@@ -29,12 +28,13 @@ export function TrendLines({ months, maxKg, width }: TrendLinesProps): ReactElem
     color: colors.muted,
     thickness: 1.25,
     strokeDashArray: [3, 4],
+    startOpacity: 0,
+    endOpacity: 0,
   }))
   const currentSeries = listSeries(months.map((month) => month.co2eKg)).map((series) => ({
     ...series,
     color: colors.primary,
     thickness: 2.5,
-    areaChart: true,
     startFillColor: colors.primary,
     endFillColor: colors.primary,
     startOpacity: 0.2,
@@ -43,9 +43,11 @@ export function TrendLines({ months, maxKg, width }: TrendLinesProps): ReactElem
 
   return (
     <LineChart
+      areaChart
       dataSet={[...previousSeries, ...currentSeries]}
       width={width}
       height={PLOT_HEIGHT}
+      yAxisExtraHeight={PLOT_TOP}
       maxValue={PLOT_HEIGHT}
       noOfSections={AXIS_SECTION_COUNT}
       spacing={columnWidth}

@@ -14,6 +14,7 @@ import { LockNotice } from '@/features/periods/lock-notice'
 import { NoPeriodsState } from '@/features/periods/no-periods-state'
 import { PeriodChip } from '@/features/periods/period-chip'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
+import { useQueuedEntries } from '@/features/queue/queue-provider'
 import type { Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
 import { EntryFilterBar } from './entry-filter-bar'
@@ -28,6 +29,7 @@ import {
 } from './entry-filters'
 import { EntryList } from './entry-list'
 import { NoEntriesState } from './no-entries-state'
+import { QueuedEntryGroup } from './queued-entry-group'
 import { SpreadsheetMenu } from './spreadsheet-menu'
 import { useEntryPermissions } from './use-entry-permissions'
 import { ENTRY_SORT_OPTIONS, useEntryTable } from './use-entry-table'
@@ -43,9 +45,10 @@ function PeriodEntries({ period }: { period: Period }) {
   const filters = parseEntryFilters(useLocalSearchParams<EntryFilterParams>(), period, facilities)
   const { sorting, setSorting, ...table } = useEntryTable(period.id, filters)
   const { canEdit } = useEntryPermissions(period)
+  const queuedEntries = useQueuedEntries()
   const { data } = table.query
   const isFiltered = hasActiveFilter(filters)
-  const isPeriodEmpty = data?.entryCount === 0 && !isFiltered
+  const isPeriodEmpty = data?.entryCount === 0 && !isFiltered && queuedEntries.length === 0
   const facility = facilities?.find(({ id }) => id === filters.facilityId)
   const summary =
     data &&
@@ -63,7 +66,8 @@ function PeriodEntries({ period }: { period: Period }) {
           action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
         />
       )}
-      {/* Adds a gap below the last notice, and none without one. */}
+      <QueuedEntryGroup entries={queuedEntries} />
+      {/* Adds a gap below the last child, and none without one. */}
       <View />
     </View>
   )
@@ -77,7 +81,7 @@ function PeriodEntries({ period }: { period: Period }) {
             onClear={() => setFilters({})}
           />
         ) : (
-          <NoEntriesState period={period} />
+          isPeriodEmpty && <NoEntriesState period={period} />
         )
       }
     </QueryContent>

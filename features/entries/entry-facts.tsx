@@ -56,7 +56,9 @@ export function EntryCalculation({ entry, gwpSetId, factor }: EntryCalculationPr
 }
 
 /** Takes the factor from the phone's catalogue, which parses the bundled library on first use. */
-export function OfflineEntryCalculation(props: Omit<EntryCalculationProps, 'factor'>): ReactElement {
+export function OfflineEntryCalculation(
+  props: Omit<EntryCalculationProps, 'factor'>,
+): ReactElement {
   const factor = useFactorCatalogue().factorsById.get(props.entry.factorId)
   return <EntryCalculation {...props} factor={factor} />
 }

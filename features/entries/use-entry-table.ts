@@ -1,4 +1,4 @@
-import { skipToken, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
 import {
   createColumnHelper,
   rowSortingFeature,
@@ -44,17 +44,16 @@ function mergePages({ pages }: { pages: EntryPage[] }): LoadedEntries {
 }
 
 export function useEntries(
-  periodId: string | undefined,
+  periodId: string,
   filters: EntryFilters,
   sort: EntrySort = DEFAULT_SORT,
 ): EntriesQuery {
   const order = { sortBy: sort.id, sortOrder: sort.desc ? 'desc' : 'asc' } as const
-  return useInfiniteQuery(
-    useTRPC().entry.list.infiniteQueryOptions(
-      periodId ? { periodId, ...filters, ...order } : skipToken,
-      { getNextPageParam: ({ nextCursor }) => nextCursor, select: mergePages },
-    ),
+  const options = useTRPC().entry.list.infiniteQueryOptions(
+    { periodId, ...filters, ...order },
+    { getNextPageParam: ({ nextCursor }) => nextCursor },
   )
+  return useInfiniteQuery({ ...options, select: mergePages })
 }
 
 interface EntryTable {
@@ -66,10 +65,12 @@ interface EntryTable {
 }
 
 /** The server sorts and pages, so the table holds only the sorting state and the loaded rows. */
-export function useEntryTable(periodId: string | undefined, filters: EntryFilters): EntryTable {
+export function useEntryTable(periodId: string, filters: EntryFilters): EntryTable {
   const [sorting, setSorting] = useState<SortingState>([DEFAULT_SORT])
   const [current] = sorting
-  const sort = ENTRY_SORT_OPTIONS.find(({ id, desc }) => id === current?.id && desc === current.desc)
+  const sort = ENTRY_SORT_OPTIONS.find(
+    ({ id, desc }) => id === current?.id && desc === current.desc,
+  )
   const query = useEntries(periodId, filters, sort)
   const table = useTable({
     features,

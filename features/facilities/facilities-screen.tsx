@@ -153,7 +153,11 @@ export function FacilitiesScreen(): ReactElement {
       <View className="gap-3 px-4 pb-1 pt-2">
         <OfflineBanner query={query} />
         {!isCompanyEmpty && (
-          <SearchField label="Search facilities" value={searchQuery} onChangeText={setSearchQuery} />
+          <SearchField
+            label="Search facilities"
+            value={searchQuery}
+            onChangeText={setSearchQuery}
+          />
         )}
       </View>
       {/* A new key returns the list to its top. */}

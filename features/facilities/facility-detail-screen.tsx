@@ -139,7 +139,11 @@ export function FacilityDetailScreen(): ReactElement {
       actions={
         isAdmin &&
         facility && (
-          <Button variant="link" label="Edit" onPress={() => router.push(`/facilities/${id}/edit`)} />
+          <Button
+            variant="link"
+            label="Edit"
+            onPress={() => router.push(`/facilities/${id}/edit`)}
+          />
         )
       }
     >

@@ -10,21 +10,21 @@ interface MenuItem {
 }
 
 export const SPREADSHEET_MENU_ITEMS: MenuItem[] = [
-      {
-        title: 'Import a spreadsheet',
-        subtitle: 'Add many entries from CSV or Excel',
-        icon: 'cloud-upload-outline',
-        path: '/import',
-        permission: 'canEdit',
-      },
-      {
-        title: 'Export entries',
-        subtitle: 'Every line, ready for a verifier',
-        icon: 'download-outline',
-        path: '/export',
-        permission: 'canExport',
-      },
-    ]
+  {
+    title: 'Import a spreadsheet',
+    subtitle: 'Add many entries from CSV or Excel',
+    icon: 'cloud-upload-outline',
+    path: '/import',
+    permission: 'canEdit',
+  },
+  {
+    title: 'Export entries',
+    subtitle: 'Every line, ready for a verifier',
+    icon: 'download-outline',
+    path: '/export',
+    permission: 'canExport',
+  },
+]
 
 export const MENU_SECTIONS: { title: string; items: MenuItem[] }[] = [
   {

@@ -1,4 +1,10 @@
-import { parseIsoDate, STANDARD_LABELS, STANDARDS, type GwpSetId, type Standard } from '@scopebook/emissions'
+import {
+  parseIsoDate,
+  STANDARD_LABELS,
+  STANDARDS,
+  type GwpSetId,
+  type Standard,
+} from '@scopebook/emissions'
 import { revalidateLogic, useStore } from '@tanstack/react-form'
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'

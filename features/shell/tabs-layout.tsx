@@ -44,6 +44,11 @@ export function TabsLayout(): ReactElement {
         name="index"
         options={createTabOptions('Dashboard', 'stats-chart-outline', 'stats-chart')}
       />
+      <Tabs.Screen name="entries" options={createTabOptions('Entries', 'list-outline', 'list')} />
+      <Tabs.Screen
+        name="facilities"
+        options={createTabOptions('Facilities', 'business-outline', 'business')}
+      />
       <Tabs.Screen name="more" options={createTabOptions('More', 'grid-outline', 'grid')} />
     </Tabs>
   )

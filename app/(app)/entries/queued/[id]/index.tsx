@@ -1,0 +1,1 @@
+export { QueuedEntryScreen as default } from '@/features/entries/queued-entry-screen'
