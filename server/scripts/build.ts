@@ -11,6 +11,7 @@ await build({
     migrate: 'src/migrate.ts',
     cli: 'src/cli/main.ts',
     'import-worker': 'src/features/imports/import-worker.ts',
+    'pdf-worker': 'src/pdf-worker.ts',
   },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

@@ -16,13 +16,13 @@ export function roundHalfUp(value: number, fractionDigits: number): number {
   return roundedMagnitude === 0 ? 0 : (Math.sign(value) * roundedMagnitude) / multiplier
 }
 
-/** Returns whole percentages that sum to 100 (largest remainder), or null for a zero total. */
-export function calculatePercentages(values: number[]): number[] | null {
+/** Returns whole percentages that sum to `totalPercent` (largest remainder); null for a zero total. */
+export function calculatePercentages(values: number[], totalPercent = 100): number[] | null {
   const total = sumValues(values)
   if (total === 0) return null
 
-  const shares = values.map((value) => toReliablePrecision((value / total) * 100))
-  const missingPointCount = 100 - sumValues(shares.map(Math.floor))
+  const shares = values.map((value) => toReliablePrecision((value / total) * totalPercent))
+  const missingPointCount = totalPercent - sumValues(shares.map(Math.floor))
   const roundedUpIndexes = shares
     .map((share, index) => ({ index, remainder: share % 1 }))
     .sort((first, second) => second.remainder - first.remainder || first.index - second.index)

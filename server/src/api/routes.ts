@@ -15,6 +15,7 @@ import { mediaRoutes } from '../features/media/media-routes'
 import { memberRouter } from '../features/members/member-router'
 import { periodRouter } from '../features/periods/period-router'
 import { reportRouter } from '../features/reports/report-router'
+import { reportPdfRoute } from '../features/reports/report-routes'
 import { targetRouter } from '../features/targets/target-router'
 import { userRouter } from '../features/users/user-router'
 import type { HttpRoute } from './http-route'
@@ -44,4 +45,5 @@ export const httpRoutes: HttpRoute[] = [
   exportRoute,
   ...importRoutes,
   ...mediaRoutes,
+  reportPdfRoute,
 ]

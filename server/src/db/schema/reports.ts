@@ -1,4 +1,4 @@
-import type { Disclosures } from '@scopebook/emissions'
+import { REPORT_STATUSES, type Disclosures } from '@scopebook/emissions'
 import { sql } from 'drizzle-orm'
 import {
   date,
@@ -24,14 +24,7 @@ export const disclosures = pgTable('disclosures', {
   version: integer().notNull(),
 })
 
-export const reportStatus = pgEnum('report_status', [
-  'draft',
-  'submitted',
-  'approved',
-  'rejected',
-  'voided',
-])
-export type ReportStatus = (typeof reportStatus.enumValues)[number]
+export const reportStatus = pgEnum('report_status', REPORT_STATUSES)
 
 /** The names that approval copies into a report. They outlive a deletion request. */
 export interface Signatories {

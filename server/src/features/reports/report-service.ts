@@ -1,3 +1,4 @@
+import type { ReportStatus } from '@scopebook/emissions'
 import { desc, eq } from 'drizzle-orm'
 import { getOnlyRow, readSnapshot, type Transaction } from '../../db/client'
 import {
@@ -6,7 +7,6 @@ import {
   reportSnapshots,
   type PeriodRow,
   type ReportRow,
-  type ReportStatus,
   type ReportSummary,
   type Signatories,
 } from '../../db/schema'
