@@ -121,7 +121,7 @@ export function ColumnsStep({ flow, step, sheets }: StepProps & { sheets: Sheet[
 
       <Card title="Which columns?">
         <Text variant="small" color="muted" className="-mt-2">
-          Rows are added up to one entry a month.
+          Each month’s rows become one entry.
         </Text>
         {sheets.length > 1 && (
           <form.AppField name="sheet" listeners={{ onChange: suggestColumns }}>

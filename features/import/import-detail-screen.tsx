@@ -95,9 +95,9 @@ function ImportContent({ record, period }: { record: ImportDetail; period: Perio
         <View className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text variant="small" color="muted">
-              {`${formatCount(record.entryCount, 'entry', 'entries')} when imported`}
+              {`${formatCount(record.entryCount, 'entry', 'entries')} imported`}
             </Text>
-            {undoneAt ? <Badge label="Undone" /> : <Badge label="Imported" tone="success" />}
+            {undoneAt ? <Badge label="Undone" /> : <Badge label="Complete" tone="success" />}
           </View>
           <Figure value={formatTonnes(record.totalCo2eKg)} unit="tCO₂e" />
         </View>

@@ -1,7 +1,8 @@
+import { getShortMonthName } from '@scopebook/emissions'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Figure } from '@/components/data/figure'
-import { IconTile } from '@/components/data/icon-tile'
+import { CategoryTile, IconTile } from '@/components/data/icon-tile'
 import { ListRow } from '@/components/data/list-row'
 import { Section } from '@/components/layout/section'
 import { Badge } from '@/components/ui/badge'
@@ -120,14 +121,42 @@ export function LeftOutSection({ preview }: PreviewProps): ReactElement | null {
   )
 }
 
+/** A supplier's entries share their facility and factor, which are therefore named once. */
+function MonthSection({ entries }: Pick<Preview, 'entries'>) {
+  const { formatQuantity, formatTonnes } = useFormat()
+  const [first] = entries
+  return (
+    <Section title="Entries, one a month">
+      <RowGroup>
+        {first && (
+          <ListRow
+            title={first.factorName}
+            subtitle={first.facilityName}
+            leading={<CategoryTile category={first.category} />}
+          />
+        )}
+        {entries.map((entry) => (
+          <View key={entry.row} accessible className="flex-row items-center gap-3 px-4 py-3">
+            <Text variant="small">{`${getShortMonthName(entry.month)} ${entry.year}`}</Text>
+            <Text variant="small" color="muted" className="flex-1 text-right">
+              {formatQuantity(entry.quantity, entry.unit)}
+            </Text>
+            <Text variant="small" weight="semibold" className="min-w-16 text-right">
+              {`${formatTonnes(entry.co2eKg)} t`}
+            </Text>
+          </View>
+        ))}
+      </RowGroup>
+    </Section>
+  )
+}
+
 export function EntrySection({ preview }: PreviewProps): ReactElement | null {
   const formatListedCount = useListedCount()
   if (preview.entryCount === 0) return null
+  if (preview.layout === 'supplier') return <MonthSection entries={preview.entries} />
   return (
-    <Section
-      title={preview.layout === 'supplier' ? 'Entries, one a month' : 'Entries'}
-      detail={formatListedCount(preview.entries.length, preview.entryCount)}
-    >
+    <Section title="Entries" detail={formatListedCount(preview.entries.length, preview.entryCount)}>
       <RowGroup>
         {preview.entries.map((entry) => (
           <ImportedEntryRow key={entry.row} entry={entry} />

@@ -69,7 +69,7 @@ function listFactorOptions(
 ): AnswerOption[] {
   return options.map(
     ({ id, name, region, year, source, activityUnit, kgCo2ePerUnit, category }) => {
-      const rate = `${formatSignificant(kgCo2ePerUnit, 4)} kg CO₂e / ${UNIT_DETAILS[activityUnit].symbol}`
+      const rate = `${formatSignificant(kgCo2ePerUnit, 4)} kg\u00a0CO₂e\u00a0/\u00a0${UNIT_DETAILS[activityUnit].symbol}`
       const origin = [source.split(',')[0], getRegionName(region), year].join(' · ')
       return {
         title: name,
@@ -112,7 +112,7 @@ export function toPrompt(question: ChoiceQuestion, format: Format): Prompt {
   return {
     key: type,
     title: type === 'dateOrder' ? `Which date is ${value}?` : `How much is ${value}?`,
-    detail: `Row ${row} of “${column}”. Your answer applies to the whole file.`,
+    detail: `Row ${row} of “${column}”. Your answer applies to every row.`,
     options: type === 'dateOrder' ? listDateOptions(value) : listNumberOptions(value, format),
   }
 }

@@ -217,6 +217,8 @@ describe('refusals', () => {
       () => Buffer.from('d0cf11e0a1b11ae100000000000000000000', 'hex'),
       'IMPORT_UNREADABLE',
     ],
+    ['a row wider than a sheet', () => `${','.repeat(20_000)}a`, 'IMPORT_UNREADABLE'],
+    ['more lines than a sheet', () => '\n'.repeat(1_100_000), 'IMPORT_TOO_MANY_ROWS'],
     ['an empty file', () => '', 'IMPORT_EMPTY'],
     ['an unclosed quote', () => `${TEMPLATE_HEADER}\nKöln,3,x,1,L,"a\nb`, 'IMPORT_UNCLOSED_QUOTE'],
   ])('%s', async (_name, buildContent, errorCode) => {

@@ -5,12 +5,15 @@ export const MAX_UNPACKED_BYTES = 100_000_000
 /** The header is looked for in this many non-empty rows. */
 export const MAX_TITLE_ROW_COUNT = 100
 
-export function assertRowCount(rowCount: number): void {
+export function createRowCountError(): DomainError {
   const maxRowCount = LIMITS.importRowCount
-  if (rowCount <= maxRowCount) return
-  throw new DomainError('IMPORT_TOO_MANY_ROWS', `file has more than ${maxRowCount} rows`, {
+  return new DomainError('IMPORT_TOO_MANY_ROWS', `file has more than ${maxRowCount} rows`, {
     maxRowCount,
   })
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > LIMITS.importRowCount) throw createRowCountError()
 }
 
 export function createUnpackedSizeError(): DomainError {

@@ -10,10 +10,14 @@ import {
   MAX_TITLE_ROW_COUNT,
   MAX_UNPACKED_BYTES,
   assertRowCount,
+  createRowCountError,
   createUnpackedSizeError,
 } from './limits'
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
+/** The size of an Excel sheet, which a CSV file may fill with empty cells. */
+const MAX_LINE_COUNT = 1_048_577
+const MAX_FIELD_COUNT = 16_384
 const DELIMITER = /[,;\t|]/g
 /** How suppliers keep Excel from reading a long code as a number: `="0123"`. */
 const TEXT_FORMULA = /^="(.*)"$/
@@ -48,6 +52,8 @@ function readCsv(content: Buffer): Sheet {
     newline: '\n',
     step({ data, errors }) {
       rowNumber += 1
+      if (data.length > MAX_FIELD_COUNT) throw createUnreadableError()
+      if (rowNumber > MAX_LINE_COUNT) throw createRowCountError()
       // After a stray quotation mark, the following rows would be read as one cell.
       if (errors.some(({ type }) => type === 'Quotes')) {
         throw new DomainError('IMPORT_UNCLOSED_QUOTE', `Row ${rowNumber} has an unclosed quote`, {
