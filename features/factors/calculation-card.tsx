@@ -2,13 +2,10 @@ import {
   calculateCo2ePerUnit,
   calculateEmissions,
   calculateMarketCo2eKg,
-  CATEGORY_DETAILS,
   convertQuantity,
   GAS_LABELS,
   MARKET_INSTRUMENT_LABELS,
-  SCOPE_DETAILS,
   toReliablePrecision,
-  usesFallbackGwp,
   type EmissionFactor,
   type GasLine,
   type GwpSet,
@@ -19,13 +16,14 @@ import {
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Figure } from '@/components/data/figure'
-import { CategoryTile } from '@/components/data/icon-tile'
 import { Card, Divider } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { getErrorCodeMessage } from '@/lib/api/error-messages'
 import { useFormat, type Format } from '@/lib/format/use-format'
 import { getGwpSet } from './factor-catalogue'
+import { FactorHeading } from './factor-heading'
+import { describeGwpBasis } from './factor-text'
 
 interface CalculationCardProps {
   factor: EmissionFactor
@@ -160,14 +158,6 @@ function describeConversion(
   )
 }
 
-function describeGwpBasis(factor: EmissionFactor, gwpSet: GwpSet): string {
-  if (usesFallbackGwp(factor, gwpSet)) {
-    return `This gas has no ${gwpSet.label} warming potential, so the source’s own value is used.`
-  }
-  const isUnsplit = factor.co2eDirect !== null && factor.refrigerant === null
-  return `Warming potentials: ${isUnsplit ? 'included by the source' : gwpSet.label}`
-}
-
 /** An entry's total with every term of its sum, so that a verifier can repeat the calculation. */
 export function CalculationCard(props: CalculationCardProps): ReactElement {
   const { factor, unit, marketInstrument } = props
@@ -188,15 +178,7 @@ export function CalculationCard(props: CalculationCardProps): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <CategoryTile category={factor.category} />
-        <View className="flex-1">
-          <Text weight="semibold">{factor.name}</Text>
-          <Caption
-            text={`${SCOPE_DETAILS[factor.scope].label} · ${CATEGORY_DETAILS[factor.category].label}`}
-          />
-        </View>
-      </View>
+      <FactorHeading factor={factor} />
       <Figure
         value={format.formatKilograms(co2eKg)}
         unit={marketInstrument ? 'kg CO₂e, location-based' : 'kg CO₂e'}

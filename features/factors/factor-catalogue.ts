@@ -7,7 +7,7 @@ import {
   type GwpSetId,
 } from '@scopebook/emissions'
 import { loadFactorLibrary, loadLibraryHeader } from '@scopebook/emissions/library'
-import { useQuery } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { useTRPC } from '@/lib/api/trpc'
 
@@ -32,6 +32,11 @@ function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item
   return new Map(items.map((item) => [item.id, item]))
 }
 
+/** The company's own factors, archived ones included. */
+export function useCompanyFactors(): UseQueryResult<{ items: EmissionFactor[] }, unknown> {
+  return useQuery(useTRPC().factor.listCompany.queryOptions())
+}
+
 /**
  * The bundled library, the server's later changes to it, and the company's own factors.
  * The first call parses the library, so no screen that opens at start may use this hook.
@@ -40,7 +45,7 @@ export function useFactorCatalogue(): FactorCatalogue {
   const trpc = useTRPC()
   const sinceVersion = loadLibraryHeader().version
   const changes = useQuery(trpc.factor.listLibraryChanges.queryOptions({ sinceVersion })).data
-  const companyFactors = useQuery(trpc.factor.listCompany.queryOptions()).data?.items
+  const companyFactors = useCompanyFactors().data?.items
 
   return useMemo(() => {
     const library = loadFactorLibrary()

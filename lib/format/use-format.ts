@@ -15,6 +15,8 @@ export interface Format extends NumberFormatter {
   formatQuantity: (quantity: number, unit: Unit) => string
   /** "1,204 entries" */
   formatCount: (count: number, singular: string, plural: string) => string
+  /** "1234.5": without digit groups, which editing would break. */
+  formatInput: (value: number) => string
   /** Returns null unless the whole text is one number in the phone's locale. */
   parseNumber: (text: string) => number | null
 }
@@ -27,6 +29,8 @@ export function createFormat(decimalSeparator: DecimalSeparator): Format {
       `${formatter.formatExact(quantity)} ${UNIT_DETAILS[unit].symbol}`,
     formatCount: (count, singular, plural) =>
       formatCount(count, singular, plural, formatter.formatExact),
+    formatInput: (value) =>
+      formatter.formatExact(value).replace(decimalSeparator === '.' ? /,/g : /\./g, ''),
     parseNumber: (text) => parseNumber(text, decimalSeparator),
   }
 }

@@ -7,6 +7,8 @@ export const LIMITS = {
   commentLength: 2000,
   disclosureLength: 4000,
   minBaseYear: 1990,
+  minFactorYear: 1990,
+  maxFactorYear: 2100,
   baseYearCo2eKg: 1e13,
   minPasswordLength: 12,
   maxPasswordLength: 200,

@@ -9,7 +9,7 @@ import {
 import { categorySchema, gwpSetIdSchema, scopeSchema, unitSchema } from '../../lib/output-schemas'
 
 export const regionSchema = z.union([z.literal(GLOBAL_REGION), countrySchema])
-export const factorYearSchema = z.int().min(1990).max(2100)
+export const factorYearSchema = z.int().min(LIMITS.minFactorYear).max(LIMITS.maxFactorYear)
 
 export const createFactorSchema = z
   .object({

@@ -1,0 +1,1 @@
+export { FactorDetailScreen as default } from '@/features/factors/factor-detail-screen'

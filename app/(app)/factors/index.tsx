@@ -1,0 +1,1 @@
+export { FactorsScreen as default } from '@/features/factors/factors-screen'

@@ -1,0 +1,1 @@
+export { FactorFormScreen as default } from '@/features/factors/factor-form-screen'

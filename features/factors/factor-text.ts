@@ -1,0 +1,59 @@
+import {
+  CATEGORY_DETAILS,
+  getRegionName,
+  listTagLabels,
+  SCOPE_DETAILS,
+  UNIT_DETAILS,
+  usesFallbackGwp,
+  type Category,
+  type EmissionFactor,
+  type FactorMatch,
+  type FactorSource,
+  type GwpSet,
+  type Unit,
+} from '@scopebook/emissions'
+
+/** Returns "Scope 1 · Vehicle fuel". */
+export function describeCategory(category: Category): string {
+  const { scope, label } = CATEGORY_DETAILS[category]
+  return `${SCOPE_DETAILS[scope].label} · ${label}`
+}
+
+/** Returns "kg CO₂e / L". */
+export function formatRateUnit(unit: Unit, substance = 'CO₂e'): string {
+  return `kg ${substance} / ${UNIT_DETAILS[unit].symbol}`
+}
+
+export function describeGwpBasis(factor: EmissionFactor, gwpSet: GwpSet): string {
+  if (usesFallbackGwp(factor, gwpSet)) {
+    return `This gas has no ${gwpSet.label} warming potential, so the source’s own value is used.`
+  }
+  const isUnsplit = factor.co2eDirect !== null && factor.refrigerant === null
+  return `Warming potentials: ${isUnsplit ? 'included by the source' : gwpSet.label}`
+}
+
+export function findSource(
+  { sourceId }: EmissionFactor,
+  sourcesById: Map<string, FactorSource>,
+): FactorSource | undefined {
+  return sourceId === null ? undefined : sourcesById.get(sourceId)
+}
+
+/** Returns "DESNZ · United Kingdom (proxy) · 2026". */
+export function describeOrigin(
+  { factor, isRegionProxy, isOtherYear }: FactorMatch,
+  sourcesById: Map<string, FactorSource>,
+): string {
+  return [
+    findSource(factor, sourcesById)?.publisher ?? 'Company factor',
+    `${getRegionName(factor.region)}${isRegionProxy ? ' (proxy)' : ''}`,
+    `${factor.year}${isOtherYear ? ' (other year)' : ''}`,
+    ...listTagLabels(factor),
+    ...(factor.archived ? ['Archived'] : []),
+  ].join(' · ')
+}
+
+/** For a list with no facility or period to compare the factor with. */
+export function toPlainMatch(factor: EmissionFactor): FactorMatch {
+  return { factor, isRegionProxy: false, isOtherYear: false }
+}
