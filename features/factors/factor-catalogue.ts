@@ -10,6 +10,7 @@ import { loadFactorLibrary, loadLibraryHeader } from '@scopebook/emissions/libra
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { useTRPC } from '@/lib/api/trpc'
+import type { Outputs } from '@/lib/api/types'
 
 export interface FactorCatalogue {
   /** Includes archived factors, which existing and queued entries may still use. */
@@ -37,14 +38,18 @@ export function useCompanyFactors(): UseQueryResult<{ items: EmissionFactor[] },
   return useQuery(useTRPC().factor.listCompany.queryOptions())
 }
 
+/** What the server's library has gained or archived since the bundled version. */
+export function useLibraryChanges(): UseQueryResult<Outputs['factor']['listLibraryChanges'], unknown> {
+  const sinceVersion = loadLibraryHeader().version
+  return useQuery(useTRPC().factor.listLibraryChanges.queryOptions({ sinceVersion }))
+}
+
 /**
  * The bundled library, the server's later changes to it, and the company's own factors.
  * The first call parses the library, so no screen that opens at start may use this hook.
  */
 export function useFactorCatalogue(): FactorCatalogue {
-  const trpc = useTRPC()
-  const sinceVersion = loadLibraryHeader().version
-  const changes = useQuery(trpc.factor.listLibraryChanges.queryOptions({ sinceVersion })).data
+  const changes = useLibraryChanges().data
   const companyFactors = useCompanyFactors().data?.items
 
   return useMemo(() => {

@@ -4,6 +4,7 @@ import { ScrollContent } from '@/components/layout/scroll-content'
 import { RowGroup } from '@/components/ui/card'
 import { SwitchRow } from '@/components/ui/switch-row'
 import { TextField } from '@/components/ui/text-field'
+import { PhotoField } from '@/features/photos/photo-field'
 import { MarketInstrumentFields } from './market-instrument-fields'
 import { MonthGrid } from './month-grid'
 import { QuantityCard } from './quantity-card'
@@ -28,6 +29,7 @@ export function AmountStep(props: AmountStepProps): ReactElement {
         value={values.note}
         onChangeText={(note) => setValues({ note })}
       />
+      <PhotoField photos={values.photos} onChange={(photos) => setValues({ photos })} />
       <RowGroup>
         <SwitchRow
           title="Estimated"

@@ -1,0 +1,1 @@
+export { EditQueuedEntryScreen as default } from '@/features/wizard/edit-queued-entry-screen'

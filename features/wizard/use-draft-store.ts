@@ -1,0 +1,40 @@
+import { useMemo } from 'react'
+import { useAdapters } from '@/lib/device/adapters'
+import { useMember } from '@/lib/session/member-context'
+import { useLocalDatabase } from '@/lib/storage/local-database'
+import { createOwnerSlot } from '@/lib/storage/owner-slot'
+import { parseDraft, serializeDraft, type Draft } from './draft'
+
+export interface DraftStore {
+  read: () => Promise<Draft | null>
+  write: (draft: Draft) => Promise<void>
+  clear: () => Promise<void>
+}
+
+/** The signed-in user's one draft. */
+export function useDraftStore(): DraftStore {
+  const database = useLocalDatabase()
+  const { ownerKey } = useMember()
+  const { decimalSeparator } = useAdapters()
+
+  return useMemo(() => {
+    const slot = createOwnerSlot(database, 'drafts', ownerKey)
+    let lastOperation: Promise<unknown> = Promise.resolve()
+
+    /** Native SQLite calls may overlap, and a late write must not undo a later one or a clear. */
+    function runInOrder(operation: () => Promise<void>): Promise<void> {
+      const result = lastOperation.then(operation)
+      lastOperation = Promise.allSettled([result])
+      return result
+    }
+
+    return {
+      async read() {
+        const content = await slot.read()
+        return content === null ? null : parseDraft(content, decimalSeparator)
+      },
+      write: (draft) => runInOrder(() => slot.write(serializeDraft(draft, decimalSeparator))),
+      clear: () => runInOrder(slot.clear),
+    }
+  }, [database, ownerKey, decimalSeparator])
+}
