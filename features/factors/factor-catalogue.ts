@@ -39,7 +39,10 @@ export function useCompanyFactors(): UseQueryResult<{ items: EmissionFactor[] },
 }
 
 /** What the server's library has gained or archived since the bundled version. */
-export function useLibraryChanges(): UseQueryResult<Outputs['factor']['listLibraryChanges'], unknown> {
+export function useLibraryChanges(): UseQueryResult<
+  Outputs['factor']['listLibraryChanges'],
+  unknown
+> {
   const sinceVersion = loadLibraryHeader().version
   return useQuery(useTRPC().factor.listLibraryChanges.queryOptions({ sinceVersion }))
 }

@@ -1,20 +1,30 @@
 import type { EmissionFactor } from '@scopebook/emissions'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
+import type { FactorCatalogue } from './factor-catalogue'
 
-type Listener = (factor: EmissionFactor) => void
+const subscribers = new Set<(factorId: string) => void>()
 
-const listeners = new Set<Listener>()
-
-export function emitFactorCreated(factor: EmissionFactor): void {
-  listeners.forEach((listener) => listener(factor))
+export function emitFactorCreated(factorId: string): void {
+  subscribers.forEach((subscriber) => subscriber(factorId))
 }
 
-/** Gives the factor form's result to a screen below it in the stack. */
-export function useFactorCreatedListener(listener: Listener): void {
-  const handleCreated = useEffectEvent(listener)
+/** Gives the factor form's result to a screen below it in the stack, once `catalogue` holds it. */
+export function useFactorCreatedListener(
+  catalogue: FactorCatalogue,
+  listener: (factor: EmissionFactor) => void,
+): void {
+  const [createdId, setCreatedId] = useState('')
   useEffect(() => {
-    const subscriber: Listener = (factor) => handleCreated(factor)
-    listeners.add(subscriber)
-    return () => void listeners.delete(subscriber)
+    subscribers.add(setCreatedId)
+    return () => void subscribers.delete(setCreatedId)
   }, [])
+
+  const availableId = catalogue.factorsById.get(createdId)?.id
+  const notifyListener = useEffectEvent((id: string) => {
+    const factor = catalogue.factorsById.get(id)
+    if (factor) listener(factor)
+  })
+  useEffect(() => {
+    if (availableId) notifyListener(availableId)
+  }, [availableId])
 }

@@ -97,7 +97,7 @@ function FactorForm({ initialValues, replacesId }: FactorFormProps) {
   function handleCreated(factor: EmissionFactor): void {
     toast.showSuccess(replacesId ? 'New version saved' : 'Factor saved')
     allowLeaving()
-    emitFactorCreated(factor)
+    emitFactorCreated(factor.id)
     if (replacesId) router.dismissTo({ pathname: '/factors/[id]', params: { id: factor.id } })
     else navigateBack()
   }
@@ -141,7 +141,11 @@ function FactorForm({ initialValues, replacesId }: FactorFormProps) {
         </form.AppField>
         <form.AppField name="category">
           {(field) => (
-            <field.SelectField label="Category" options={CATEGORY_OPTIONS} error={errors.category} />
+            <field.SelectField
+              label="Category"
+              options={CATEGORY_OPTIONS}
+              error={errors.category}
+            />
           )}
         </form.AppField>
         <form.AppField name="activityUnit">
@@ -167,19 +171,21 @@ function FactorForm({ initialValues, replacesId }: FactorFormProps) {
             </FieldFrame>
           )}
         </form.AppField>
-        {(values.isPerGas ? PER_GAS_FIELDS : DIRECT_FIELDS).map(({ name, substance, isOptional }) => (
-          <form.AppField key={name} name={name}>
-            {(field) => (
-              <field.TextField
-                label={`kg ${substance} per ${unitSymbol}${isOptional ? ' (optional)' : ''}`}
-                inputMode="decimal"
-                returnKeyType="done"
-                hint={echoRate(values[name], substance)}
-                error={errors[name]}
-              />
-            )}
-          </form.AppField>
-        ))}
+        {(values.isPerGas ? PER_GAS_FIELDS : DIRECT_FIELDS).map(
+          ({ name, substance, isOptional }) => (
+            <form.AppField key={name} name={name}>
+              {(field) => (
+                <field.TextField
+                  label={`kg ${substance} per ${unitSymbol}${isOptional ? ' (optional)' : ''}`}
+                  inputMode="decimal"
+                  returnKeyType="done"
+                  hint={echoRate(values[name], substance)}
+                  error={errors[name]}
+                />
+              )}
+            </form.AppField>
+          ),
+        )}
         <form.AppField name="source">
           {(field) => (
             <field.TextField
@@ -228,7 +234,10 @@ export function FactorFormScreen(): ReactElement {
       {replacesId ? (
         <FactorLookup id={replacesId} title={CORRECTION_TITLE}>
           {(factor) => (
-            <FactorForm initialValues={toFactorFormValues(factor, format)} replacesId={replacesId} />
+            <FactorForm
+              initialValues={toFactorFormValues(factor, format)}
+              replacesId={replacesId}
+            />
           )}
         </FactorLookup>
       ) : (

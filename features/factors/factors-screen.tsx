@@ -21,19 +21,21 @@ const NO_CRITERIA: SearchCriteria = { query: '' }
 export function FactorsScreen(): ReactElement {
   const { formatCount } = useFormat()
   const { isAdmin } = usePermissions()
-  const { search, sourcesById } = useFactorCatalogue()
+  const catalogue = useFactorCatalogue()
+  const { search, sourcesById } = catalogue
   const companyFactorsQuery = useCompanyFactors()
   const { periodYear, gwpSetId } = useLibraryBasis()
   const [criteria, setCriteria] = useState(NO_CRITERIA)
   const deferredCriteria = useDeferredValue(criteria)
   const matches = useMemo(
-    () => search.search({ ...deferredCriteria, periodYear }).map(({ factor }) => toPlainMatch(factor)),
+    () =>
+      search.search({ ...deferredCriteria, periodYear }).map(({ factor }) => toPlainMatch(factor)),
     [search, deferredCriteria, periodYear],
   )
   const libraryMatches = matches.filter(({ factor }) => factor.companyId === null)
 
   // The current criteria could hide the new factor.
-  useFactorCreatedListener(() => setCriteria(NO_CRITERIA))
+  useFactorCreatedListener(catalogue, () => setCriteria(NO_CRITERIA))
 
   return (
     <StackScreen title="Factor library">
@@ -56,7 +58,9 @@ export function FactorsScreen(): ReactElement {
             sourcesById={sourcesById}
             gwpSetId={gwpSetId}
             showsCategory={deferredCriteria.category === undefined}
-            onPress={() => router.push({ pathname: '/factors/[id]', params: { id: match.factor.id } })}
+            onPress={() =>
+              router.push({ pathname: '/factors/[id]', params: { id: match.factor.id } })
+            }
           />
         )}
         contentContainerStyle={LIST_STYLE}

@@ -66,7 +66,10 @@ function StoredEntryWizard({ entry, data, onReload }: StoredEntryWizardProps) {
 
   const wizard = useWizard({
     data,
-    initialValues: toWizardValues({ ...entry, photos: entry.photoKeys.map((key) => ({ key })) }, format),
+    initialValues: toWizardValues(
+      { ...entry, photos: entry.photoKeys.map((key) => ({ key })) },
+      format,
+    ),
     initialStep: 'amount',
     async onSave({ fields: { periodId: _periodId, ...fields }, photos }) {
       if (isModified && !(await confirmOverwrite())) return

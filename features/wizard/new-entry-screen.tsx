@@ -79,7 +79,11 @@ function DraftLoader({ data }: { data: WizardData }) {
           message={describeDraft(draft, data) || 'It has no facility yet.'}
         >
           <Button label="Continue it" onPress={() => setSession({ draft, origin: 'restored' })} />
-          <Button variant="dangerOutline" label="Discard it and start new" onPress={() => replaceDraft(params)} />
+          <Button
+            variant="dangerOutline"
+            label="Discard it and start new"
+            onPress={() => replaceDraft(params)}
+          />
         </EmptyState>
       </WizardFallback>
     )

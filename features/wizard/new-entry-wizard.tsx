@@ -81,7 +81,12 @@ export function NewEntryWizard({
             <Text variant="caption" color="on-brand-muted" maxFontSizeMultiplier={1.2}>
               {DRAFT_STATUS_LABELS[draftStatus]}
             </Text>
-            <IconButton icon="trash-outline" label="Start over" color="on-brand-muted" onPress={confirmStartOver} />
+            <IconButton
+              icon="trash-outline"
+              label="Start over"
+              color="on-brand-muted"
+              onPress={confirmStartOver}
+            />
           </>
         )
       }

@@ -26,7 +26,8 @@ export function createInitialValues(
 ): WizardValues {
   const facilities = listSelectableFacilities(data)
   const onlyFacility = facilities.length === 1 ? facilities[0] : undefined
-  const defaultPeriod = selectedPeriod?.status === 'open' ? selectedPeriod : listOpenPeriods(data)[0]
+  const defaultPeriod =
+    selectedPeriod?.status === 'open' ? selectedPeriod : listOpenPeriods(data)[0]
   const values: WizardValues = {
     ...EMPTY_VALUES,
     facilityId: params.facilityId || (onlyFacility?.id ?? null),

@@ -71,12 +71,18 @@ export function applyFacility(
 }
 
 /** Moves the factor to the edition that fits the period. */
-export function applyPeriod(values: WizardValues, periodId: string | null, data: WizardData): WizardValues {
+export function applyPeriod(
+  values: WizardValues,
+  periodId: string | null,
+  data: WizardData,
+): WizardValues {
   const moved = { ...values, periodId }
   const { facility, period, factor } = resolveSelection(moved, data)
   if (periodId === values.periodId || !period || !factor) return moved
-  const edition =
-    data.catalogue.search.findEdition(factor.seriesId, getFactorContext(facility, period))
+  const edition = data.catalogue.search.findEdition(
+    factor.seriesId,
+    getFactorContext(facility, period),
+  )
   return edition ? applyFactor(moved, edition.factor) : moved
 }
 
@@ -123,7 +129,10 @@ export function applyRecentEntry(
 }
 
 /** The latest entry of each facility and factor series; the server lists each edition apart. */
-export function listRecentSeries({ recentEntries }: WizardData, facilityId?: string): RecentEntry[] {
+export function listRecentSeries(
+  { recentEntries }: WizardData,
+  facilityId?: string,
+): RecentEntry[] {
   const latestByKey = new Map<string, RecentEntry>()
   for (const recent of recentEntries) {
     if (facilityId !== undefined && recent.facilityId !== facilityId) continue

@@ -32,7 +32,10 @@ export function listUnitVariants(
   search: FactorSearch,
   context: FactorContext,
 ): EmissionFactor[] {
-  const baseName = CALORIFIC_SUFFIXES.reduce((name, suffix) => name.replace(suffix, ''), factor.name)
+  const baseName = CALORIFIC_SUFFIXES.reduce(
+    (name, suffix) => name.replace(suffix, ''),
+    factor.name,
+  )
   const request = { ...context, category: factor.category, region: factor.region }
   return ['', ...CALORIFIC_SUFFIXES]
     .flatMap((suffix) => search.findByName(baseName + suffix, request))

@@ -1,8 +1,9 @@
+import type { DecimalSeparator } from '@scopebook/emissions'
 import { useMemo } from 'react'
 import { useAdapters } from '@/lib/device/adapters'
 import { useMember } from '@/lib/session/member-context'
 import { useLocalDatabase } from '@/lib/storage/local-database'
-import { createOwnerSlot } from '@/lib/storage/owner-slot'
+import { createOwnerSlot, type OwnerSlot } from '@/lib/storage/owner-slot'
 import { parseDraft, serializeDraft, type Draft } from './draft'
 
 export interface DraftStore {
@@ -11,30 +12,33 @@ export interface DraftStore {
   clear: () => Promise<void>
 }
 
+function createDraftStore(slot: OwnerSlot, decimalSeparator: DecimalSeparator): DraftStore {
+  let lastOperation: Promise<unknown> = Promise.resolve()
+
+  /** Native SQLite calls may overlap, and a late write must not undo a later one or a clear. */
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(operation)
+    lastOperation = Promise.allSettled([result])
+    return result
+  }
+
+  return {
+    async read() {
+      const content = await slot.read()
+      return content === null ? null : parseDraft(content, decimalSeparator)
+    },
+    write: (draft) => runInOrder(() => slot.write(serializeDraft(draft, decimalSeparator))),
+    clear: () => runInOrder(slot.clear),
+  }
+}
+
 /** The signed-in user's one draft. */
 export function useDraftStore(): DraftStore {
   const database = useLocalDatabase()
   const { ownerKey } = useMember()
   const { decimalSeparator } = useAdapters()
-
-  return useMemo(() => {
-    const slot = createOwnerSlot(database, 'drafts', ownerKey)
-    let lastOperation: Promise<unknown> = Promise.resolve()
-
-    /** Native SQLite calls may overlap, and a late write must not undo a later one or a clear. */
-    function runInOrder(operation: () => Promise<void>): Promise<void> {
-      const result = lastOperation.then(operation)
-      lastOperation = Promise.allSettled([result])
-      return result
-    }
-
-    return {
-      async read() {
-        const content = await slot.read()
-        return content === null ? null : parseDraft(content, decimalSeparator)
-      },
-      write: (draft) => runInOrder(() => slot.write(serializeDraft(draft, decimalSeparator))),
-      clear: () => runInOrder(slot.clear),
-    }
-  }, [database, ownerKey, decimalSeparator])
+  return useMemo(
+    () => createDraftStore(createOwnerSlot(database, 'drafts', ownerKey), decimalSeparator),
+    [database, ownerKey, decimalSeparator],
+  )
 }

@@ -14,6 +14,8 @@ export function useEnqueueEntry(): (id: string, entry: CompletedEntry) => Promis
   return async (id, { fields, photos, summary }) => {
     await enqueue({ input: { ...fields, id }, photos, summary })
     selectPeriod(fields.periodId)
-    toast.showSuccess(isOnline ? 'Entry saved' : 'Saved on this phone. It’s sent when you’re online.')
+    toast.showSuccess(
+      isOnline ? 'Entry saved' : 'Saved on this phone. It’s sent when you’re online.',
+    )
   }
 }

@@ -14,7 +14,10 @@ import { usePermissions } from '@/lib/session/member-context'
 import { listOpenPeriods, listSelectableFacilities, type WizardData } from './selection'
 
 /** The screen that stands in for the wizard while it cannot be shown. */
-export function WizardFallback({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function WizardFallback({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <StackScreen title={title}>
       <ScrollContent isRefreshable>{children}</ScrollContent>
@@ -30,7 +33,9 @@ function NoFacility() {
       title={isAdmin ? 'Add a facility first' : 'Ask an admin to add a facility'}
       message="Every entry belongs to a facility, such as an office, a plant or a store."
     >
-      {isAdmin && <Button icon="add" label="Add a facility" onPress={() => router.push('/facilities/new')} />}
+      {isAdmin && (
+        <Button icon="add" label="Add a facility" onPress={() => router.push('/facilities/new')} />
+      )}
     </EmptyState>
   )
 }
@@ -47,7 +52,9 @@ function NoOpenPeriod({ hasLockedPeriods }: { hasLockedPeriods: boolean }) {
           : 'Every entry belongs to a reporting period, which is usually one year.'
       }
     >
-      {isAdmin && <Button icon="add" label="Add a period" onPress={() => router.push('/periods/new')} />}
+      {isAdmin && (
+        <Button icon="add" label="Add a period" onPress={() => router.push('/periods/new')} />
+      )}
     </EmptyState>
   )
 }
@@ -58,7 +65,11 @@ interface WizardDataGateProps extends Pick<WizardData, 'storedFacilityId'> {
 }
 
 /** Renders `children` once there is a facility and an open period to enter data for. */
-export function WizardDataGate({ title, storedFacilityId, children }: WizardDataGateProps): ReactElement {
+export function WizardDataGate({
+  title,
+  storedFacilityId,
+  children,
+}: WizardDataGateProps): ReactElement {
   const facilitiesQuery = useFacilities()
   const periodsQuery = usePeriods()
   const companyFactorsQuery = useCompanyFactors()

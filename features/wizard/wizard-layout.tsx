@@ -31,10 +31,15 @@ function StepContent({ wizard, mode, entryId }: WizardLayoutProps) {
   const { step, completedEntry } = wizard
   if (step === 'facility' || !facility || !period) {
     return (
-      <FacilityStep wizard={wizard} isPeriodFixed={mode === 'stored'} offersRepeat={mode === 'new'} />
+      <FacilityStep
+        wizard={wizard}
+        isPeriodFixed={mode === 'stored'}
+        offersRepeat={mode === 'new'}
+      />
     )
   }
-  if (step === 'activity') return <ActivityStep wizard={wizard} facility={facility} offersRepeat={mode === 'new'} />
+  if (step === 'activity')
+    return <ActivityStep wizard={wizard} facility={facility} offersRepeat={mode === 'new'} />
 
   const props = { wizard, facility, period }
   if (step === 'factor' || !factor) return <FactorStep {...props} />

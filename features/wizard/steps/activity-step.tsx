@@ -28,7 +28,9 @@ interface ActivityStepProps {
 
 export function ActivityStep({ wizard, facility, offersRepeat }: ActivityStepProps): ReactElement {
   const { values } = wizard
-  const [shownScope, setShownScope] = useState<Scope>(values.category ? getScope(values.category) : 1)
+  const [shownScope, setShownScope] = useState<Scope>(
+    values.category ? getScope(values.category) : 1,
+  )
 
   return (
     <ScrollContent>

@@ -37,7 +37,9 @@ export function AmountStep(props: AmountStepProps): ReactElement {
           value={values.isEstimated}
           onChange={(isEstimated) => setValues({ isEstimated })}
         />
-        {factor.scope === 2 && <MarketInstrumentFields wizard={wizard} unit={factor.activityUnit} />}
+        {factor.scope === 2 && (
+          <MarketInstrumentFields wizard={wizard} unit={factor.activityUnit} />
+        )}
       </RowGroup>
     </ScrollContent>
   )

@@ -86,7 +86,11 @@ interface FacilityStepProps {
   offersRepeat: boolean
 }
 
-export function FacilityStep({ wizard, isPeriodFixed, offersRepeat }: FacilityStepProps): ReactElement {
+export function FacilityStep({
+  wizard,
+  isPeriodFixed,
+  offersRepeat,
+}: FacilityStepProps): ReactElement {
   const { values, data } = wizard
   const [query, setQuery] = useState('')
   const facilities = listSelectableFacilities(data)

@@ -92,9 +92,11 @@ export function FactorStep(props: FactorStepProps): ReactElement {
     return { matches: search.search(request), hints: search.getHints(request) }
   }, [search, deferredCriteria, facility, period])
 
-  const selectFactor = (factor: EmissionFactor) => wizard.choose(applyFactor(values, factor), 'amount')
-  const addFactor = () => openFactorForm({ ...criteria, region: criteria.region ?? facility.country })
-  useFactorCreatedListener(selectFactor)
+  const selectFactor = (factor: EmissionFactor) =>
+    wizard.choose(applyFactor(values, factor), 'amount')
+  const addFactor = () =>
+    openFactorForm({ ...criteria, region: criteria.region ?? facility.country })
+  useFactorCreatedListener(data.catalogue, selectFactor)
 
   // Until the user searches, an earlier choice leads: it may be archived or of another year.
   const { query, category, region, year } = deferredCriteria
@@ -102,7 +104,12 @@ export function FactorStep(props: FactorStepProps): ReactElement {
   const chosenFactor =
     query === '' && !isFiltered && category === values.category ? selection.factor : undefined
   const chosenMatches = chosenFactor
-    ? [{ factor: chosenFactor, ...getFactorMismatch(chosenFactor, getFactorContext(facility, period)) }]
+    ? [
+        {
+          factor: chosenFactor,
+          ...getFactorMismatch(chosenFactor, getFactorContext(facility, period)),
+        },
+      ]
     : []
   const otherMatches = matches.filter(({ factor }) => factor.id !== chosenFactor?.id)
 
@@ -130,7 +137,14 @@ export function FactorStep(props: FactorStepProps): ReactElement {
             onPress={() => selectFactor(match.factor)}
           />
         )}
-        ListHeaderComponent={<SearchHints hints={hints} country={facility.country} onSelect={selectFactor} onAddFactor={addFactor} />}
+        ListHeaderComponent={
+          <SearchHints
+            hints={hints}
+            country={facility.country}
+            onSelect={selectFactor}
+            onAddFactor={addFactor}
+          />
+        }
         ListEmptyComponent={
           hints.offSiteCharging ? null : (
             <NoFactorFound
@@ -141,7 +155,13 @@ export function FactorStep(props: FactorStepProps): ReactElement {
         }
         ListFooterComponent={
           isAdmin && matches.length > 0 ? (
-            <Button variant="link" icon="add" label="Add a company factor" className="mt-3" onPress={addFactor} />
+            <Button
+              variant="link"
+              icon="add"
+              label="Add a company factor"
+              className="mt-3"
+              onPress={addFactor}
+            />
           ) : null
         }
       />

@@ -40,7 +40,13 @@ function NumberField({ wizard, name, label, hint }: NumberFieldProps) {
 }
 
 /** A switch that unfolds the Scope 2 market instrument. `unit` is the factor's. */
-export function MarketInstrumentFields({ wizard, unit }: { wizard: Wizard; unit: Unit }): ReactElement {
+export function MarketInstrumentFields({
+  wizard,
+  unit,
+}: {
+  wizard: Wizard
+  unit: Unit
+}): ReactElement {
   const { instrumentType, instrumentRateText } = wizard.values
   const { symbol } = UNIT_DETAILS[unit]
 
@@ -60,7 +66,9 @@ export function MarketInstrumentFields({ wizard, unit }: { wizard: Wizard; unit:
         title="Certificate or contract"
         subtitle="Green power or a supplier’s rate, for the market-based total"
         value={instrumentType !== null}
-        onChange={(isOn) => (isOn ? selectType('certificate') : wizard.setValues({ instrumentType: null }))}
+        onChange={(isOn) =>
+          isOn ? selectType('certificate') : wizard.setValues({ instrumentType: null })
+        }
       />
       {instrumentType !== null && (
         <View className="gap-3 px-4 pb-4">

@@ -44,7 +44,11 @@ export function MonthGrid({ period, value, error, onChange }: MonthGridProps): R
                 className="items-center justify-center"
                 onPress={() => onChange(month)}
               >
-                <Text variant="small" weight="medium" color={month === value ? 'primary' : 'foreground'}>
+                <Text
+                  variant="small"
+                  weight="medium"
+                  color={month === value ? 'primary' : 'foreground'}
+                >
                   {getShortMonthName(month)}
                 </Text>
               </OptionTile>

@@ -34,7 +34,9 @@ function QuantityEcho({ wizard, period, factor }: AmountStepProps) {
   if (quantity === null || convertedQuantity === null || values.unit === null) {
     return (
       <Text variant="small" color="muted">
-        {values.quantityText === '' ? 'Enter the amount from your bill or record.' : errors.quantityText}
+        {values.quantityText === ''
+          ? 'Enter the amount from your bill or record.'
+          : errors.quantityText}
       </Text>
     )
   }

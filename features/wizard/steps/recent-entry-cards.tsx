@@ -44,7 +44,10 @@ interface RecentEntryCardsProps {
   facilityId?: string
 }
 
-export function RecentEntryCards({ wizard, facilityId }: RecentEntryCardsProps): ReactElement | null {
+export function RecentEntryCards({
+  wizard,
+  facilityId,
+}: RecentEntryCardsProps): ReactElement | null {
   const { values, data } = wizard
   const repeats = listRecentSeries(data, facilityId)
     .slice(0, MAX_CARD_COUNT)

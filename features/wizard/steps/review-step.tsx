@@ -17,7 +17,10 @@ import type { CompletedEntry } from '../validation'
 import type { AmountStepProps } from './step-props'
 
 function FactorNotices({ wizard, facility, period, factor }: AmountStepProps) {
-  const { isRegionProxy, isOtherYear } = getFactorMismatch(factor, getFactorContext(facility, period))
+  const { isRegionProxy, isOtherYear } = getFactorMismatch(
+    factor,
+    getFactorContext(facility, period),
+  )
   const differences = [
     isRegionProxy &&
       `Proxy region: ${getRegionName(factor.region)}, for a facility in ${getRegionName(facility.country)}.`,
@@ -33,7 +36,9 @@ function FactorNotices({ wizard, facility, period, factor }: AmountStepProps) {
           action={{ label: 'Change', onPress: () => wizard.goToStep('factor') }}
         />
       )}
-      {differences.length > 0 && <Notice message={`${differences.join(' ')} The report will say so.`} />}
+      {differences.length > 0 && (
+        <Notice message={`${differences.join(' ')} The report will say so.`} />
+      )}
     </>
   )
 }
@@ -61,7 +66,11 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
       />
       <EntryWarnings candidate={{ ...fields, id: entryId }} />
       <RowGroup>
-        <DetailRow label="Facility" value={facility.name} onPress={() => wizard.goToStep('facility')} />
+        <DetailRow
+          label="Facility"
+          value={facility.name}
+          onPress={() => wizard.goToStep('facility')}
+        />
         <DetailRow
           label="Amount"
           value={fields.isEstimated ? `${amount}, estimated` : amount}
