@@ -89,8 +89,11 @@ it('disables the switches once the connection is lost', async () => {
   const { api } = await renderMembers([anna, marek])
   await press(/Marek/)
   api.isOffline = true
-
   await press('Delete', 'switch')
+  await screen.findByText(/No network/)
+  await press('Done')
+
+  await press(/Marek/)
 
   expect(await screen.findByText(/Connect to change permissions/)).toBeOnTheScreen()
   expect(getSwitch('Edit')).toBeDisabled()

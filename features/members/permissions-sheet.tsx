@@ -59,9 +59,12 @@ export function PermissionsSheet({
       onClose={onClose}
     >
       {errorMessage || !isOnline ? (
-        <View className="gap-2 px-4 pb-2 pt-1">
-          <OfflineWriteNotice action="change permissions" />
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+        <View className="px-4 pb-2 pt-1">
+          {errorMessage ? (
+            <Notice tone="danger" title="Not changed." message={errorMessage} />
+          ) : (
+            <OfflineWriteNotice action="change permissions" />
+          )}
         </View>
       ) : null}
       <ScrollView className="mt-1">

@@ -24,7 +24,7 @@ describe('the profile', () => {
   it('marks an open deletion request', async () => {
     await renderApp('/profile', { handlers: { deletionRequest: { getCurrent: () => REQUEST } } })
 
-    expect(await screen.findByText('Requested')).toBeOnTheScreen()
+    expect(await screen.findByText('Request received')).toBeOnTheScreen()
   })
 })
 

@@ -8,7 +8,6 @@ import { DetailRow, ListRow } from '@/components/data/list-row'
 import { StackScreen } from '@/components/layout/screen'
 import { ScrollContent } from '@/components/layout/scroll-content'
 import { Section } from '@/components/layout/section'
-import { Badge } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { RowGroup } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
@@ -60,8 +59,8 @@ export function ProfileScreen(): ReactElement {
             <ListRow
               leading={<IconTile icon="shield-checkmark-outline" />}
               title={deletionRequest ? 'Data deletion' : 'Request data deletion'}
-              subtitle="What is erased and what is kept"
-              trailing={deletionRequest && <Badge label="Requested" tone="warning" />}
+              subtitle={deletionRequest ? 'Request received' : 'What is erased and what is kept'}
+              subtitleColor={deletionRequest ? 'warning' : 'muted'}
               hasChevron
               onPress={() => router.push('/profile/data-deletion')}
             />
