@@ -82,3 +82,17 @@ describe('the activity log', () => {
     expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen()
   })
 })
+
+describe("an entry's history", () => {
+  it('loads earlier changes on request', async () => {
+    const listEntryHistory = ({ cursor }) =>
+      cursor
+        ? { items: [buildEvent({ action: 'created', before: null })], nextCursor: null }
+        : { items: [buildEvent({ id: 2 })], nextCursor: '2' }
+    await renderApp('/entries/entry-1', { handlers: { audit: { listEntryHistory } } })
+
+    await press('Show earlier changes')
+
+    expect(await screen.findByText('Entry added')).toBeOnTheScreen()
+  })
+})

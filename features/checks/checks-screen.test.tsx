@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { refuseWith } from '@/test/fake-api'
-import { buildPeriod, buildUser } from '@/test/fixtures'
-import { press, renderApp } from '@/test/render-app'
+import { buildEntry, buildPeriod, buildUser } from '@/test/fixtures'
+import { press, renderApp, typeInto } from '@/test/render-app'
 
 function buildFinding(details) {
   return {
@@ -66,6 +66,19 @@ describe('the list of checks', () => {
     expect(api.listInputs('check.list').at(-1)).toMatchObject({ kind: 'duplicate' })
   })
 
+  it('expands a duplicate to the entries involved', async () => {
+    const items = [1200, 1200, 75].map((quantity, index) =>
+      buildEntry({ id: `entry-${index}`, quantity }),
+    )
+    const entry = { list: () => ({ items, entryCount: 3 }) }
+    const duplicate = buildFinding({ kind: 'duplicate', quantity: 1200, entryCount: 2 })
+    await renderChecks([duplicate], { handlers: { entry } })
+
+    await press(/entered twice/)
+
+    expect(await screen.findAllByText('Fleet diesel')).toHaveLength(2)
+  })
+
   it('marks a missing month as no activity', async () => {
     const { api } = await renderChecks([MISSING_JULY])
     await press('No activity for Electricity in July')
@@ -95,5 +108,73 @@ describe('the list of checks', () => {
     await screen.findByText('Electricity is missing for July')
 
     expect(screen.queryByRole('button', { name: /Electricity in July/ })).toBeNull()
+  })
+})
+
+describe("a facility's coverage", () => {
+  function renderCoverage(julyStatus, missingMonths) {
+    const coverage = {
+      months: [6, 7].map((month) => ({ year: 2025, month })),
+      rows: [{ category: 'electricity', statuses: ['recorded', julyStatus] }],
+      missingMonths,
+    }
+    const check = { getCoverage: () => coverage, unmarkNoActivity: (input) => input }
+    return renderApp('/facilities/facility-1', { handlers: { check } })
+  }
+
+  it('describes each row of the grid in words', async () => {
+    await renderCoverage('missing', [MISSING_JULY])
+
+    expect(
+      await screen.findByLabelText('Electricity: data for 1 of 2 months. Missing: July.'),
+    ).toBeOnTheScreen()
+  })
+
+  it('opens the wizard on the missing month', async () => {
+    await renderCoverage('missing', [MISSING_JULY])
+
+    await press('Add Electricity in July')
+
+    expect(await screen.findByRole('radio', { name: /July/ })).toBeChecked()
+  })
+
+  it('undoes a no-activity mark', async () => {
+    const { api } = await renderCoverage('no_activity', [])
+
+    await press('Undo no activity for Electricity in July')
+
+    expect(api.listInputs('check.unmarkNoActivity')).toEqual([JULY_CELL])
+  })
+})
+
+describe("the wizard's review step", () => {
+  async function reviewEntry(result, { isOffline = false } = {}) {
+    const url = '/entries/new?facilityId=facility-1&factorId=factor-1&month=3'
+    const app = await renderApp(url, { handlers: { check: { inspectEntry: () => result } } })
+    await typeInto('Amount', '1000')
+    await app.setConnected(!isOffline)
+    await press('Next')
+  }
+
+  it('warns of an unusual amount', async () => {
+    const unusualAmount = { basis: 'month', amount: 1000, usualAmount: 250, unit: 'L' }
+    await reviewEntry({ unusualAmount, duplicateCount: 0 })
+
+    expect(
+      await screen.findByText(/4 times this facility’s usual month \(250 L\)/),
+    ).toBeOnTheScreen()
+  })
+
+  it('warns of a duplicate', async () => {
+    await reviewEntry({ unusualAmount: null, duplicateCount: 1 })
+
+    expect(await screen.findByText(/March already has 1 entry of 1,000 L/)).toBeOnTheScreen()
+  })
+
+  it('can be saved offline, without a check', async () => {
+    await reviewEntry({ unusualAmount: null, duplicateCount: 1 }, { isOffline: true })
+
+    expect(await screen.findByRole('button', { name: 'Save entry' })).toBeEnabled()
+    expect(screen.queryByText(/already has/)).toBeNull()
   })
 })

@@ -6,10 +6,11 @@ import { QueryContent, Skeleton } from '@/components/data/query-content'
 import { Badge } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { Card, RowGroup } from '@/components/ui/card'
+import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Period, Schemas } from '@/lib/api/types'
 import { CoverageGrid } from './coverage-grid'
-import { FindingRow, NoActivityRow, useCanEditPeriod } from './finding-row'
+import { FindingRow, NoActivityRow } from './finding-row'
 
 const COLLAPSED_ROW_COUNT = 3
 
@@ -24,7 +25,7 @@ function CoverageContent({
   period,
 }: CoverageCardProps & { coverage: Schemas['Coverage'] }) {
   const [isExpanded, setIsExpanded] = useState(false)
-  const canEdit = useCanEditPeriod(period)
+  const { canEdit } = useEntryPermissions(period)
   const { months, missingMonths } = coverage
   if (coverage.rows.length === 0) return null
 

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
-import { OfflineBanner } from '@/components/data/offline-banner'
+import { OfflineBanner, OfflineWriteNotice } from '@/components/data/offline-banner'
 import { QueryContent, Skeleton } from '@/components/data/query-content'
 import { PAGE_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
 import { SectionLabel } from '@/components/layout/section'
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/button'
 import { RowGroupItem } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
+import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
@@ -41,6 +42,8 @@ export function FindingList({
     ),
   )
   const findings = query.data?.pages.flatMap(({ items }) => items) ?? []
+  const { canEdit } = useEntryPermissions(period)
+  const canMark = canEdit && findings.some(({ details }) => details.kind === 'missing_month')
 
   function renderFinding({ item, index }: { item: Finding; index: number }): ReactElement {
     const itemKind = item.details.kind
@@ -63,6 +66,7 @@ export function FindingList({
   const header = (
     <View className="gap-3">
       <OfflineBanner query={query} />
+      {canMark && <OfflineWriteNotice action="mark a month as no activity" />}
       {findings.length > 0 && (
         <Text variant="small" color="muted">
           These are suggestions. They never stop you from saving or submitting.

@@ -1,28 +1,25 @@
 import { CATEGORY_DETAILS, getMonthName, type Category } from '@scopebook/emissions'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { CategoryTile, IconTile } from '@/components/data/icon-tile'
 import { ListRow } from '@/components/data/list-row'
 import { Button } from '@/components/ui/button'
+import { Icon } from '@/components/ui/icon'
 import { useToast } from '@/components/ui/toast'
-import { useSelectedPeriod } from '@/features/periods/selected-period'
+import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useIsOnline } from '@/lib/api/connectivity'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
-import { usePermissions } from '@/lib/session/member-context'
+import { FindingEntries } from './finding-entries'
 import { describeFinding, type Finding } from './finding-text'
 
 interface Cell {
   facilityId: string
   category: Category
   month: number
-}
-
-export function useCanEditPeriod(period: Period): boolean {
-  return usePermissions().canEdit && period.status === 'open'
 }
 
 function describeCell({ category, month }: Cell): string {
@@ -68,34 +65,39 @@ interface FindingRowProps {
 }
 
 export function FindingRow({ finding, period, showsFacility }: FindingRowProps): ReactElement {
-  const { facilityId, facilityName, category, month } = finding
-  const canEdit = useCanEditPeriod(period)
-  const { selectPeriod } = useSelectedPeriod()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const { canEdit } = useEntryPermissions(period)
   const { title, detail } = describeFinding(finding, useFormat())
   const row = {
     title,
-    subtitle: showsFacility ? `${facilityName} · ${detail}` : detail,
-    leading: <CategoryTile category={category} />,
+    subtitle: showsFacility ? `${finding.facilityName} · ${detail}` : detail,
+    leading: <CategoryTile category={finding.category} />,
   }
 
-  function openEntries(): void {
-    selectPeriod(period.id)
-    router.push({ pathname: '/entries', params: { facilityId, category, month } })
-  }
-
-  if (finding.details.kind !== 'missing_month') {
-    return <ListRow {...row} hasChevron onPress={openEntries} />
+  if (finding.details.kind === 'missing_month') {
+    return (
+      <View>
+        <ListRow {...row} />
+        {canEdit && <MissingMonthActions finding={finding} period={period} />}
+      </View>
+    )
   }
   return (
     <View>
-      <ListRow {...row} />
-      {canEdit && <MissingMonthActions finding={finding} period={period} />}
+      <ListRow
+        {...row}
+        trailing={
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <FindingEntries finding={finding} periodId={period.id} />}
     </View>
   )
 }
 
 export function NoActivityRow({ period, ...cell }: Cell & { period: Period }): ReactElement {
-  const canEdit = useCanEditPeriod(period)
+  const { canEdit } = useEntryPermissions(period)
   const toast = useToast()
   const isOnline = useIsOnline()
   const unmark = useMutation(

@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg'
 import { Text } from '@/components/ui/text'
+import { calculateAxis, type Axis } from '@/features/dashboard/trend-data'
 import { useFormat } from '@/lib/format/use-format'
 import { useColors } from '@/lib/theme/theme'
 import { FONT_FAMILIES } from '@/lib/theme/tokens'
@@ -14,31 +15,28 @@ const FONT_SIZE = 12
 const CHARACTER_WIDTH = 7
 const MAX_BAR_WIDTH = 28
 const MIN_YEAR_LABEL_SPACING = 38
-const MAX_STEP_COUNT = 4
+/** Light enough for the path to show against a bar. */
+const BAR_OPACITY = 0.6
 
-/** Returns round values from 0 to at least `maxValue`. */
-function listTicks(maxValue: number): number[] {
-  const minStep = maxValue / MAX_STEP_COUNT
-  const magnitude = 10 ** Math.floor(Math.log10(minStep))
-  const step =
-    magnitude * ([1, 2, 2.5, 5].find((multiple) => multiple * magnitude >= minStep) ?? 10)
-  return Array.from({ length: Math.ceil(maxValue / step) + 1 }, (_, index) => index * step)
-}
-
-function Plot({ years, targetYear, width }: TargetChartProps & { width: number }) {
+function Plot({
+  years,
+  targetYear,
+  axis,
+  width,
+}: TargetChartProps & { axis: Axis; width: number }) {
   const colors = useColors()
-  const { formatSignificant } = useFormat()
-  const values = years.flatMap((year) => [year.actualCo2eKg ?? 0, year.pathCo2eKg ?? 0])
-  const ticks = listTicks(Math.max(...values))
-  const formatTick = (co2eKg: number) => formatSignificant(co2eKg / 1000, 3)
+  const { formatExact } = useFormat()
+  const ticks = axis.ticks.map((value, index) => ({
+    label: formatExact(value),
+    co2eKg: (axis.maxKg * index) / (axis.ticks.length - 1),
+  }))
 
-  const plotLeft = Math.max(...ticks.map((tick) => formatTick(tick).length)) * CHARACTER_WIDTH + 8
+  const plotLeft = Math.max(...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 8
   const columnWidth = (width - plotLeft) / years.length
   const barWidth = Math.min(columnWidth * 0.7, MAX_BAR_WIDTH)
   const labelInterval = Math.ceil(MIN_YEAR_LABEL_SPACING / columnWidth)
   const getX = (index: number) => plotLeft + (index + 0.5) * columnWidth
-  const getY = (co2eKg: number) =>
-    PLOT_BOTTOM - (co2eKg / Math.max(...ticks)) * (PLOT_BOTTOM - PLOT_TOP)
+  const getY = (co2eKg: number) => PLOT_BOTTOM - (co2eKg / axis.maxKg) * (PLOT_BOTTOM - PLOT_TOP)
   const path = years.map(({ year, pathCo2eKg }, index) => ({
     year,
     x: getX(index),
@@ -50,11 +48,17 @@ function Plot({ years, targetYear, width }: TargetChartProps & { width: number }
 
   return (
     <Svg width={width} height={HEIGHT}>
-      {ticks.map((tick) => (
-        <Fragment key={tick}>
-          <Line x1={plotLeft} x2={width} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
-          <SvgText {...labelStyle} x={plotLeft - 8} y={getY(tick) + 4} textAnchor="end">
-            {formatTick(tick)}
+      {ticks.map(({ label, co2eKg }) => (
+        <Fragment key={label}>
+          <Line
+            x1={plotLeft}
+            x2={width}
+            y1={getY(co2eKg)}
+            y2={getY(co2eKg)}
+            stroke={colors.border}
+          />
+          <SvgText {...labelStyle} x={plotLeft - 8} y={getY(co2eKg) + 4} textAnchor="end">
+            {label}
           </SvgText>
         </Fragment>
       ))}
@@ -68,7 +72,8 @@ function Plot({ years, targetYear, width }: TargetChartProps & { width: number }
               height={PLOT_BOTTOM - getY(actualCo2eKg)}
               rx={3}
               fill={isPartial ? colors['primary-surface'] : colors.primary}
-              stroke={colors.primary}
+              fillOpacity={isPartial ? 1 : BAR_OPACITY}
+              stroke={isPartial ? colors.primary : 'none'}
             />
           )}
           {(targetYear - year) % labelInterval === 0 && (
@@ -83,14 +88,6 @@ function Plot({ years, targetYear, width }: TargetChartProps & { width: number }
           )}
         </Fragment>
       ))}
-      {/* A casing in the card's colour keeps the path legible where it crosses a bar. */}
-      <Polyline
-        points={pathPoints}
-        fill="none"
-        stroke={colors.card}
-        strokeWidth={4.5}
-        strokeLinecap="round"
-      />
       <Polyline
         points={pathPoints}
         fill="none"
@@ -132,6 +129,8 @@ interface TargetChartProps {
 /** Actual years as bars against the dashed path. Hidden from screen readers: pair it with text. */
 export function TargetChart(props: TargetChartProps): ReactElement {
   const [width, setWidth] = useState(0)
+  const values = props.years.flatMap((year) => [year.actualCo2eKg ?? 0, year.pathCo2eKg ?? 0])
+  const axis = calculateAxis(Math.max(...values))
   const hasPartialYear = props.years.some((year) => year.isPartial && year.actualCo2eKg !== null)
   return (
     <View aria-hidden className="gap-2">
@@ -139,11 +138,11 @@ export function TargetChart(props: TargetChartProps): ReactElement {
         style={{ height: HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {width > 0 && <Plot {...props} width={width} />}
+        {width > 0 && <Plot {...props} axis={axis} width={width} />}
       </View>
       <View className="flex-row flex-wrap justify-center gap-x-4">
-        <LegendItem label="Actual, tCO₂e">
-          <View className="h-3 w-3 rounded-sm bg-primary" />
+        <LegendItem label={`Actual, ${axis.unitSymbol}CO₂e`}>
+          <View className="h-3 w-3 rounded-sm bg-primary" style={{ opacity: BAR_OPACITY }} />
         </LegendItem>
         {hasPartialYear && (
           <LegendItem label="Partial year">
