@@ -74,3 +74,16 @@ it('reads an import in its worker', async () => {
 
   expect(body).toMatchObject({ totalCo2eKg: 2688.25 })
 })
+
+it('renders a PDF in its worker', async () => {
+  await company.createEntry()
+  const { id } = await company.admin.mutate('report.generate', { periodId: company.period.id })
+  const admin = await startAdminClient()
+
+  const { body } = await admin
+    .get(`/reports/${id}/pdf`)
+    .set('X-Forwarded-Proto', 'https')
+    .expect(200)
+
+  expect(body.subarray(0, 5).toString()).toBe('%PDF-')
+})

@@ -5,8 +5,11 @@ import { sql } from 'drizzle-orm'
 import { expect, it } from 'vitest'
 import { seedEmptyDatabase } from '../dev/demo/seed'
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../dev/test-logins'
+import { computeSha256 } from '../src/lib/hash'
 import { createApiClient } from './api-client'
 import { getCurrentUser, getOutcome, postLogin } from './auth-client'
+import { downloadReportPdf } from './pdf-reader'
+import { uploadPhoto } from './photos'
 import { SERVER_DIRECTORY, startProcess } from './processes'
 import { startTestServer } from './test-server'
 
@@ -50,6 +53,19 @@ it("restores every period's totals", async () => {
     const { items } = await admin.query('period.list')
     expect(items).toHaveLength(3)
     return Promise.all(items.map(({ id }) => admin.query('dashboard.get', { periodId: id })))
+  })
+})
+
+it('restores a photo', async () => {
+  const key = await uploadPhoto(await signInAsAdmin(original))
+
+  await compareAfterRestore(async (admin) => (await admin.get(`/media/${key}`).expect(200)).body)
+})
+
+it("restores an approved report's PDF byte for byte", async () => {
+  await compareAfterRestore(async (admin) => {
+    const { items } = await admin.query('report.list')
+    return computeSha256((await downloadReportPdf(admin, items[0])).bytes)
   })
 })
 
