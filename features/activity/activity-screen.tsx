@@ -71,7 +71,7 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
 
   return (
     <>
-      <View className="px-4">
+      <View className="px-4 pt-1">
         <OfflineBanner query={query} />
       </View>
       <FlashList

@@ -11,6 +11,8 @@ import { FONT_FAMILIES } from '@/lib/theme/tokens'
 const HEIGHT = 190
 const PLOT_TOP = 10
 const PLOT_BOTTOM = HEIGHT - 24
+/** Room for the half of the last year's label that extends past a narrow column. */
+const RIGHT_PADDING = 12
 const FONT_SIZE = 12
 const CHARACTER_WIDTH = 7
 const MAX_BAR_WIDTH = 28
@@ -32,7 +34,7 @@ function Plot({
   }))
 
   const plotLeft = Math.max(...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 8
-  const columnWidth = (width - plotLeft) / years.length
+  const columnWidth = (width - plotLeft - RIGHT_PADDING) / years.length
   const barWidth = Math.min(columnWidth * 0.7, MAX_BAR_WIDTH)
   const labelInterval = Math.ceil(MIN_YEAR_LABEL_SPACING / columnWidth)
   const getX = (index: number) => plotLeft + (index + 0.5) * columnWidth
@@ -77,12 +79,7 @@ function Plot({
             />
           )}
           {(targetYear - year) % labelInterval === 0 && (
-            <SvgText
-              {...labelStyle}
-              x={Math.min(getX(index), width - 2 * CHARACTER_WIDTH - 1)}
-              y={HEIGHT - 5}
-              textAnchor="middle"
-            >
+            <SvgText {...labelStyle} x={getX(index)} y={HEIGHT - 5} textAnchor="middle">
               {year}
             </SvgText>
           )}
