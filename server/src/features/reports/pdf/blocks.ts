@@ -5,9 +5,10 @@ import type {
   CustomTableLayout,
   TableCell,
 } from 'pdfmake/interfaces'
-import { COLORS, CONTENT_WIDTH } from './theme'
+import { COLORS, CONTENT_WIDTH, TABLE_FONT_SIZE } from './theme'
 
 const CELL_PADDING = 5
+const DIGIT_WIDTH_EM = 0.61
 const FACT_LABEL_WIDTH = 125
 
 /** Starts a new page unless `content` and a further `height` points fit on this one. */
@@ -96,6 +97,7 @@ export interface Column {
   /** Padding included. The one column without a width takes what the others leave. */
   width?: number
   isNumeric?: boolean
+  isBold?: boolean
 }
 
 const ROW_STYLES = {
@@ -119,6 +121,15 @@ function buildHeaderCell(column: Column): ContentText {
   return { text: column.title, style: 'tableHeader', alignment: getAlignment(column) }
 }
 
+/** A figure that is too long for its column is set smaller, since a wrapped one is misread. */
+function buildTextCell(text: string, column: Column | undefined): ContentText {
+  if (!column?.width || !/^[\d,.]+$/.test(text)) return { text }
+  const separatorCount = text.replace(/\d/g, '').length
+  const widthEm = DIGIT_WIDTH_EM * (text.length - separatorCount / 2.5)
+  const fittingSize = (column.width - 2 * CELL_PADDING) / widthEm
+  return { text, bold: column.isBold, fontSize: Math.min(fittingSize, TABLE_FONT_SIZE) }
+}
+
 /** Every width is fixed, since pdfmake would widen a flexible column to fit a long word. */
 export function buildTable(
   columns: Column[],
@@ -128,7 +139,7 @@ export function buildTable(
   const remainingWidth = columns.reduce((rest, { width = 0 }) => rest - width, CONTENT_WIDTH)
   const body = rows.map(({ cells, variant = 'plain' }) =>
     cells.map((cell, index): TableCell => ({
-      ...(typeof cell === 'string' ? { text: cell } : { stack: [cell] }),
+      ...(typeof cell === 'string' ? buildTextCell(cell, columns[index]) : { stack: [cell] }),
       ...ROW_STYLES[variant],
       alignment: getAlignment(columns[index]),
     })),

@@ -91,9 +91,8 @@ function buildFacilityRow(facility: FacilityResult): Row {
       cells: [label, NO_VALUE, NO_VALUE, NO_VALUE, 'No entries', NO_VALUE],
     }
   }
-  const total = { text: formatTonnes(co2eKg), bold: true }
   const intensity = areaM2 ? formatFixed(co2eKg / areaM2, 1) : NO_VALUE
-  return { cells: [label, ...listScopeCells(totalsByScope), total, intensity] }
+  return { cells: [label, ...listScopeCells(totalsByScope), formatTonnes(co2eKg), intensity] }
 }
 
 function buildFacilityTable({ snapshot, edition }: ReportContext): Content {
@@ -105,7 +104,7 @@ function buildFacilityTable({ snapshot, edition }: ReportContext): Content {
     buildTable(
       [
         { title: '\nFacility' },
-        ...titles.map((title) => ({ title: `${title}\ntCO₂e`, width: 66, isNumeric: true })),
+        ...titles.map((title) => ({ title: `${title}\ntCO₂e`, width: 66, isNumeric: true, isBold: title === 'Total' })),
         { title: 'kg CO₂e\nper m²', width: 50, isNumeric: true },
       ],
       [...facilities.map(buildFacilityRow), { variant: 'total', cells: totalCells }],

@@ -79,14 +79,15 @@ interface ColumnPoint {
 }
 
 const MAX_LABEL_COUNT = 16
+const LABEL_CHARACTER_WIDTH = 4.3
 
 function buildColumnChart(points: ColumnPoint[], height: number): Content {
   const maxKg = Math.max(...points.flatMap((point) => [point.co2eKg ?? 0, point.pathCo2eKg ?? 0]))
   const stepKg = getAxisStep(maxKg)
   const stepCount = Math.max(Math.ceil(maxKg / stepKg), 1)
   const formatAxisValue = (co2eKg: number) => formatSignificant(co2eKg / 1000, 3)
-  const left =
-    8 + 4.3 * Math.max(formatAxisValue(stepKg * stepCount).length, formatAxisValue(stepKg).length)
+  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(formatAxisValue(stepKg * stepCount).length, formatAxisValue(stepKg).length)
+  const left = labelWidth + 8
   const bottom = height - 16
   const slotWidth = (CONTENT_WIDTH - left) / points.length
   const columnWidth = Math.min(slotWidth * 0.6, 26)
@@ -107,10 +108,10 @@ function buildColumnChart(points: ColumnPoint[], height: number): Content {
     const fill = isPartial ? COLORS.mint : COLORS.primary
     return `${axisLabel}<rect x="${x - columnWidth / 2}" y="${y}" width="${columnWidth}" height="${bottom - y}" rx="1.5" fill="${fill}"/>`
   })
-  // Each column is labelled with its value, and so is the end of the path.
+  // Where there is room, each column and the end of the path are labelled with their values.
   const valueLabels = points.map(({ co2eKg, pathCo2eKg }, index) => {
     const valueKg = co2eKg ?? (index === points.length - 1 ? pathCo2eKg : null)
-    if (typeof valueKg !== 'number' || labelInterval > 1) return ''
+    if (typeof valueKg !== 'number' || labelInterval > 1 || labelWidth > slotWidth) return ''
     const y = getY(Math.max(valueKg, pathCo2eKg ?? 0)) - 4
     return buildLabel(getX(index), y, formatAxisValue(valueKg))
   })

@@ -233,6 +233,12 @@ describe('layout', () => {
     expect(await renderText()).toContain(name)
   })
 
+  it('keeps a very large figure on one line', async () => {
+    await addEntry(buildDirectFactorInput('waste', 't', 1000), { quantity: 1e9 })
+
+    expect(await renderText()).toContain('Not split by gas – – – – – 1,000,000,000.00 Total')
+  })
+
   it('keeps a facility name as it was when the report was generated', async () => {
     const report = await company.createReport('approved')
     await company.admin.mutate('facility.update', { ...company.facility, name: 'Renamed' })

@@ -30,15 +30,15 @@ const EDITIONS: Record<Standard, Edition> = {
 }
 
 const WATERMARK_COLORS: Partial<Record<ReportStatus, string>> = {
-  draft: COLORS.mutedText,
-  rejected: COLORS.danger,
-  voided: COLORS.danger,
+  draft: COLORS.watermark,
+  rejected: COLORS.dangerWatermark,
+  voided: COLORS.dangerWatermark,
 }
 
 function buildWatermark(status: ReportStatus): Watermark | undefined {
   const color = WATERMARK_COLORS[status]
   const text = REPORT_STATUS_LABELS[status].toUpperCase()
-  return color ? { text, color, opacity: 0.1, bold: true, fontSize: 120 } : undefined
+  return color ? { text, color, opacity: 0.22, bold: true, fontSize: 120 } : undefined
 }
 
 function buildPageHeader({ company, period }: ReportSnapshot): Content {
