@@ -10,6 +10,7 @@ export const DEFAULT_HANDLERS: Handlers = {
     getCoverage: () => ({ months: [], rows: [], missingMonths: [] }),
     inspectEntry: () => ({ unusualAmount: null, duplicateCount: 0 }),
   },
+  report: { list: () => ({ items: [] }) },
   target: { get: () => ({ progress: null, yearTotals: [] }) },
   dashboard: { get: () => buildDashboard() },
   period: { list: () => ({ items: [buildPeriod()] }) },

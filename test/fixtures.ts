@@ -142,3 +142,41 @@ export function buildDashboard(overrides = {}): Schemas['Dashboard'] {
     ...overrides,
   }
 }
+
+export function buildReport(overrides = {}): Schemas['Report'] {
+  const generatedAt = '2026-01-08T14:02:00.000Z'
+  return {
+    id: 'report-1',
+    periodId: 'period-2025',
+    version: 1,
+    status: 'draft',
+    standard: 'GHG_PROTOCOL',
+    startDate: '2025-01-01',
+    endDate: '2025-12-31',
+    totalCo2eKg: 2688.25,
+    totalsByScope: { s1: 2688.25, s2: 0, s3: 0 },
+    scope2MarketCo2eKg: 0,
+    estimatedCo2eKg: 0,
+    entryCount: 1,
+    facilityCount: 1,
+    missingDisclosures: [],
+    pdfKey: null,
+    generatedAt,
+    submittedBy: null,
+    reviewedBy: null,
+    reviewComment: null,
+    isOutdated: false,
+    isSelfApproved: false,
+    canReview: false,
+    timeline: [
+      {
+        action: 'generated',
+        userId: 'user-1',
+        userName: 'Anna Lindqvist',
+        occurredAt: generatedAt,
+        comment: null,
+      },
+    ],
+    ...overrides,
+  }
+}

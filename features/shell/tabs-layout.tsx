@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, type IconName } from '@/components/ui/icon'
+import { useAwaitingReviewCount } from '@/features/reports/use-reports'
 import { useColors } from '@/lib/theme/theme'
 import { FONT_FAMILIES } from '@/lib/theme/tokens'
 
@@ -20,6 +21,7 @@ function createTabOptions(title: string, icon: IconName, selectedIcon: IconName)
 export function TabsLayout(): ReactElement {
   const colors = useColors()
   const insets = useSafeAreaInsets()
+  const reviewCount = useAwaitingReviewCount()
   return (
     <Tabs
       screenOptions={{
@@ -48,6 +50,22 @@ export function TabsLayout(): ReactElement {
       <Tabs.Screen
         name="facilities"
         options={createTabOptions('Facilities', 'business-outline', 'business')}
+      />
+      <Tabs.Screen
+        name="reports"
+        options={{
+          ...createTabOptions('Reports', 'document-text-outline', 'document-text'),
+          ...(reviewCount > 0 && {
+            tabBarBadge: reviewCount,
+            tabBarAccessibilityLabel: `Reports, ${reviewCount} awaiting your review`,
+          }),
+          tabBarBadgeStyle: {
+            backgroundColor: colors.warning,
+            color: colors.card,
+            fontFamily: FONT_FAMILIES.semibold,
+            fontSize: 11,
+          },
+        }}
       />
       <Tabs.Screen name="more" options={createTabOptions('More', 'grid-outline', 'grid')} />
     </Tabs>

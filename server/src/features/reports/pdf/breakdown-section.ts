@@ -104,7 +104,12 @@ function buildFacilityTable({ snapshot, edition }: ReportContext): Content {
     buildTable(
       [
         { title: '\nFacility' },
-        ...titles.map((title) => ({ title: `${title}\ntCO₂e`, width: 66, isNumeric: true, isBold: title === 'Total' })),
+        ...titles.map((title) => ({
+          title: `${title}\ntCO₂e`,
+          width: 66,
+          isNumeric: true,
+          isBold: title === 'Total',
+        })),
         { title: 'kg CO₂e\nper m²', width: 50, isNumeric: true },
       ],
       [...facilities.map(buildFacilityRow), { variant: 'total', cells: totalCells }],

@@ -86,7 +86,9 @@ function buildColumnChart(points: ColumnPoint[], height: number): Content {
   const stepKg = getAxisStep(maxKg)
   const stepCount = Math.max(Math.ceil(maxKg / stepKg), 1)
   const formatAxisValue = (co2eKg: number) => formatSignificant(co2eKg / 1000, 3)
-  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(formatAxisValue(stepKg * stepCount).length, formatAxisValue(stepKg).length)
+  const labelWidth =
+    LABEL_CHARACTER_WIDTH *
+    Math.max(formatAxisValue(stepKg * stepCount).length, formatAxisValue(stepKg).length)
   const left = labelWidth + 8
   const bottom = height - 16
   const slotWidth = (CONTENT_WIDTH - left) / points.length

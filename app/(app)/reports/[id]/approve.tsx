@@ -1,0 +1,1 @@
+export { ApproveScreen as default } from '@/features/reports/decision-screens'

@@ -1,0 +1,1 @@
+export { RejectScreen as default } from '@/features/reports/decision-screens'

@@ -1,0 +1,1 @@
+export { ReopenScreen as default } from '@/features/reports/decision-screens'
