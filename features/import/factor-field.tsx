@@ -1,26 +1,15 @@
-import {
-  calculateCo2ePerUnit,
-  getMajorityYear,
-  getRegionName,
-  UNIT_DETAILS,
-  type EmissionFactor,
-} from '@scopebook/emissions'
+import { getFactorMismatch, getMajorityYear, UNIT_DETAILS } from '@scopebook/emissions'
 import { useMemo, useState, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
-import { CategoryTile } from '@/components/data/icon-tile'
-import { ListRow } from '@/components/data/list-row'
 import { Divider } from '@/components/ui/card'
 import { PickerButton } from '@/components/ui/select-field'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { SearchField } from '@/components/ui/text-field'
-import {
-  getGwpSet,
-  useFactorCatalogue,
-  type FactorCatalogue,
-} from '@/features/factors/factor-catalogue'
+import { useFactorCatalogue, type FactorCatalogue } from '@/features/factors/factor-catalogue'
+import { FactorRow } from '@/features/factors/factor-row'
+import { describeOrigin } from '@/features/factors/factor-text'
 import type { Period } from '@/lib/api/types'
-import { useFormat } from '@/lib/format/use-format'
 
 const LABEL = 'Emission factor'
 
@@ -32,11 +21,6 @@ interface FactorFieldProps {
   onChange: (factorId: string) => void
 }
 
-function describeOrigin({ companyId, source, region, year }: EmissionFactor): string {
-  const publisher = companyId ? 'Company factor' : source.split(',')[0]
-  return [publisher, getRegionName(region), year].join(' · ')
-}
-
 function FactorSheet({
   catalogue,
   period,
@@ -45,13 +29,11 @@ function FactorSheet({
   onChange,
   onClose,
 }: FactorFieldProps & { catalogue: FactorCatalogue; onClose: () => void }) {
-  const { formatSignificant } = useFormat()
   const [query, setQuery] = useState('')
   const matches = useMemo(
     () => catalogue.search.search({ query, facilityCountry, periodYear: getMajorityYear(period) }),
     [catalogue, query, facilityCountry, period],
   )
-  const gwpSet = getGwpSet(period.gwpSetId)
 
   return (
     <Sheet title={LABEL} onClose={onClose}>
@@ -68,15 +50,16 @@ function FactorSheet({
             No factor matches your search.
           </Text>
         }
-        renderItem={({ item: { factor } }) => (
-          <ListRow
-            title={factor.name}
-            subtitle={`${formatSignificant(calculateCo2ePerUnit(factor, gwpSet), 4)} kg CO₂e / ${UNIT_DETAILS[factor.activityUnit].symbol}\n${describeOrigin(factor)}`}
-            leading={<CategoryTile category={factor.category} />}
-            isChecked={factor.id === value}
+        renderItem={({ item }) => (
+          <FactorRow
+            match={item}
+            sourcesById={catalogue.sourcesById}
+            gwpSetId={period.gwpSetId}
+            showsCategory
+            isChecked={item.factor.id === value}
             onPress={() => {
               onClose()
-              onChange(factor.id)
+              onChange(item.factor.id)
             }}
           />
         )}
@@ -88,12 +71,19 @@ function FactorSheet({
 export function FactorField(props: FactorFieldProps): ReactElement {
   const catalogue = useFactorCatalogue()
   const factor = catalogue.factorsById.get(props.value)
+  const context = {
+    facilityCountry: props.facilityCountry,
+    periodYear: getMajorityYear(props.period),
+  }
+  const origin =
+    factor &&
+    describeOrigin({ factor, ...getFactorMismatch(factor, context) }, catalogue.sourcesById)
   return (
     <PickerButton
       label={LABEL}
       icon="chevron-down"
       valueLabel={factor?.name}
-      hint={factor && `Per ${UNIT_DETAILS[factor.activityUnit].symbol} · ${describeOrigin(factor)}`}
+      hint={factor && `Per ${UNIT_DETAILS[factor.activityUnit].symbol} · ${origin}`}
       error={props.error}
       renderPicker={(onClose) => <FactorSheet {...props} catalogue={catalogue} onClose={onClose} />}
     />

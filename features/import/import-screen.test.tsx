@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { Schemas } from '@/lib/api/types'
 import { refuseWith } from '@/test/fake-api'
-import { buildEntry, buildPeriod, buildUser } from '@/test/fixtures'
+import { buildEntry, buildFactor, buildPeriod, buildUser } from '@/test/fixtures'
 import { press, renderApp, typeInto } from '@/test/render-app'
 
 function buildPreview(overrides = {}): Schemas['ImportPreview'] {
@@ -125,7 +125,21 @@ describe('questions', () => {
       { decimalSeparator: '.' },
     ],
     [{ type: 'sheet', sheets: [{ name: 'North', rowCount: 2 }] }, /North/, { sheet: 'North' }],
-  ])('sends the answer to %j', async (question, option, mapping) => {
+    [
+      {
+        type: 'factor',
+        row: 2,
+        column: 'Factor',
+        value: 'Diesel',
+        key: 'diesel',
+        facilityCountry: 'DE',
+        rowCount: 1,
+        options: [buildFactor()],
+      },
+      /Fleet diesel/,
+      { factorChoices: { diesel: 'factor-1' } },
+    ],
+  ])('sends answer %#', async (question, option, mapping) => {
     const { getLastMapping } = await chooseFile([askQuestion(question), buildPreview()])
 
     await press(option, 'radio')

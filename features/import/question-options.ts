@@ -1,18 +1,14 @@
 import {
-  CATEGORY_DETAILS,
+  getFactorMismatch,
   getMonthName,
   getRegionName,
   parseNumber,
-  UNIT_DETAILS,
-  type Category,
+  type FactorMatch,
 } from '@scopebook/emissions'
 import type { Format } from '@/lib/format/use-format'
 import type { ChoiceQuestion, Mapping } from './import-types'
 
-export interface AnswerOption {
-  title: string
-  subtitle: string
-  category?: Category
+export type AnswerOption = ({ title: string; subtitle: string } | { match: FactorMatch }) & {
   isChosen: (answers: Mapping) => boolean
   choose: (answers: Mapping) => Mapping
 }
@@ -64,28 +60,20 @@ function listNumberOptions(value: string, { formatExact }: Format): AnswerOption
 }
 
 function listFactorOptions(
-  { key, options }: Extract<ChoiceQuestion, { type: 'factor' }>,
-  { formatSignificant }: Format,
+  { key, options, facilityCountry }: Extract<ChoiceQuestion, { type: 'factor' }>,
+  periodYear: number,
 ): AnswerOption[] {
-  return options.map(
-    ({ id, name, region, year, source, activityUnit, kgCo2ePerUnit, category }) => {
-      const rate = `${formatSignificant(kgCo2ePerUnit, 4)} kg\u00a0CO₂e\u00a0/\u00a0${UNIT_DETAILS[activityUnit].symbol}`
-      const origin = [source.split(',')[0], getRegionName(region), year].join(' · ')
-      return {
-        title: name,
-        subtitle: `${CATEGORY_DETAILS[category].label} · ${rate}\n${origin}`,
-        category,
-        isChosen: (answers) => answers.factorChoices?.[key] === id,
-        choose: (answers) => ({
-          ...answers,
-          factorChoices: { ...answers.factorChoices, [key]: id },
-        }),
-      }
-    },
-  )
+  return options.map((factor) => ({
+    match: { factor, ...getFactorMismatch(factor, { facilityCountry, periodYear }) },
+    isChosen: (answers) => answers.factorChoices?.[key] === factor.id,
+    choose: (answers) => ({
+      ...answers,
+      factorChoices: { ...answers.factorChoices, [key]: factor.id },
+    }),
+  }))
 }
 
-export function toPrompt(question: ChoiceQuestion, format: Format): Prompt {
+export function toPrompt(question: ChoiceQuestion, periodYear: number, format: Format): Prompt {
   const formatRows = (rowCount: number) => format.formatCount(rowCount, 'row', 'rows')
   if (question.type === 'sheet') {
     return {
@@ -106,7 +94,7 @@ export function toPrompt(question: ChoiceQuestion, format: Format): Prompt {
       key: question.key,
       title: `Which factor is “${value}”?`,
       detail: `${formatRows(question.rowCount)} for facilities in ${getRegionName(question.facilityCountry)}, from row ${row}.`,
-      options: listFactorOptions(question, format),
+      options: listFactorOptions(question, periodYear),
     }
   }
   return {

@@ -1,14 +1,16 @@
+import { getMajorityYear } from '@scopebook/emissions'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { CategoryTile } from '@/components/data/icon-tile'
 import { ListRow } from '@/components/data/list-row'
 import { Button } from '@/components/ui/button'
 import { RowGroup } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
+import { useFactorCatalogue } from '@/features/factors/factor-catalogue'
+import { FactorRow } from '@/features/factors/factor-row'
 import { useIsOnline } from '@/lib/api/connectivity'
 import { useFormat } from '@/lib/format/use-format'
 import type { ChoiceQuestion, Mapping } from './import-types'
-import { toPrompt } from './question-options'
+import { toPrompt, type AnswerOption } from './question-options'
 import { StepFrame, type StepProps } from './step-frame'
 
 export function QuestionsStep({
@@ -17,12 +19,31 @@ export function QuestionsStep({
   questions,
 }: StepProps & { questions: ChoiceQuestion[] }): ReactElement {
   const format = useFormat()
+  const { sourcesById } = useFactorCatalogue()
   const isOnline = useIsOnline()
   const [answers, setAnswers] = useState<Mapping>(step.answers ?? {})
-  const prompts = questions.map((question) => toPrompt(question, format))
+  const prompts = questions.map((question) =>
+    toPrompt(question, getMajorityYear(step.period), format),
+  )
   const openCount = prompts.filter(
     ({ options }) => !options.some(({ isChosen }) => isChosen(answers)),
   ).length
+
+  function renderOption(option: AnswerOption, index: number): ReactElement {
+    const choice = { isChecked: option.isChosen(answers), onPress: () => setAnswers(option.choose) }
+    return 'match' in option ? (
+      <FactorRow
+        key={index}
+        {...choice}
+        match={option.match}
+        sourcesById={sourcesById}
+        gwpSetId={step.period.gwpSetId}
+        showsCategory
+      />
+    ) : (
+      <ListRow key={index} {...choice} title={option.title} subtitle={option.subtitle} />
+    )
+  }
 
   return (
     <StepFrame
@@ -48,18 +69,7 @@ export function QuestionsStep({
               {detail}
             </Text>
           </View>
-          <RowGroup>
-            {options.map((option, index) => (
-              <ListRow
-                key={index}
-                title={option.title}
-                subtitle={option.subtitle}
-                leading={option.category && <CategoryTile category={option.category} />}
-                isChecked={option.isChosen(answers)}
-                onPress={() => setAnswers(option.choose)}
-              />
-            ))}
-          </RowGroup>
+          <RowGroup>{options.map(renderOption)}</RowGroup>
         </View>
       ))}
     </StepFrame>

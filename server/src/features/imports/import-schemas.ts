@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { factorIdSchema, idSchema } from '../../lib/input-schemas'
 import { categorySchema, instantSchema, unitSchema } from '../../lib/output-schemas'
+import { factorSchema } from '../factors/factor-schemas'
 
 const labelSchema = z.string().min(1).max(300)
 const dateOrderSchema = z.enum(['day_first', 'month_first'])
@@ -60,18 +61,7 @@ const questionSchema = z
         ...exampleShape,
         facilityCountry: z.string(),
         rowCount: z.int(),
-        options: z.array(
-          z.object({
-            id: z.string(),
-            name: z.string(),
-            category: categorySchema,
-            activityUnit: unitSchema,
-            region: z.string(),
-            year: z.int(),
-            source: z.string(),
-            kgCo2ePerUnit: z.number(),
-          }),
-        ),
+        options: z.array(factorSchema),
       })
       .describe('Answer in factorChoices'),
   ])

@@ -1,5 +1,4 @@
 import {
-  calculateCo2ePerUnit,
   createFactorSearch,
   getMajorityYear,
   listAcceptedUnits,
@@ -69,10 +68,7 @@ export function createFactorResolver(context: ImportContext, findings: Findings)
       value: truncateCell(request.name),
       facilityCountry: request.facilityCountry,
       rowCount: 0,
-      options: options.slice(0, MAX_OPTION_COUNT).map((factor) => ({
-        ...factor,
-        kgCo2ePerUnit: calculateCo2ePerUnit(factor, context.gwpSet),
-      })),
+      options: options.slice(0, MAX_OPTION_COUNT),
     }
     findings.questions.push(question)
     return { question }
