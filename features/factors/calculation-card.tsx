@@ -25,6 +25,9 @@ import { getGwpSet } from './factor-catalogue'
 import { FactorHeading } from './factor-heading'
 import { describeGwpBasis } from './factor-text'
 
+const MIN_RATE_DIGIT_COUNT = 6
+const MAX_RATE_DIGIT_COUNT = 15
+
 interface CalculationCardProps {
   factor: EmissionFactor
   gwpSetId: GwpSetId
@@ -44,9 +47,9 @@ interface CalculationProps {
 function ReceiptLine({ label, formula, kg }: { label: string; formula: string; kg: number }) {
   const { formatKilograms } = useFormat()
   return (
-    <View accessible className="flex-row items-baseline gap-3 border-t border-border py-2">
+    <View accessible className="flex-row items-baseline gap-2 border-t border-border py-2">
       <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="small" weight="semibold" className="min-w-9">
+        <Text variant="small" weight="semibold" className="min-w-7">
           {label}
         </Text>
         <Text variant="small" color="muted" className="shrink">
@@ -66,8 +69,17 @@ function Caption({ text }: { text: string }) {
   )
 }
 
+/** Shortens each rate to the fewest digits with which the product still gives the shown result. */
 function formatProduct(format: Format, quantity: number, unit: Unit, rates: number[]): string {
-  return [format.formatQuantity(quantity, unit), ...rates.map(format.formatExact)].join(' × ')
+  const formatResult = (digitCount: number) =>
+    format.formatKilograms(
+      rates.reduce((product, rate) => product * Number(rate.toPrecision(digitCount)), quantity),
+    )
+  let digitCount = MIN_RATE_DIGIT_COUNT
+  while (formatResult(digitCount) !== formatResult(MAX_RATE_DIGIT_COUNT)) digitCount += 1
+
+  const rateTexts = rates.map((rate) => format.formatExact(Number(rate.toPrecision(digitCount))))
+  return [format.formatQuantity(quantity, unit), ...rateTexts].join(' × ')
 }
 
 /** Omits a multiplier that is 1 by definition: a refrigerant's mass, or the GWP of CO₂. */

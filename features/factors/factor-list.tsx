@@ -1,42 +1,23 @@
 import type { FactorMatch } from '@scopebook/emissions'
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { SectionList, View, type SectionListProps } from 'react-native'
 import { PAGE_STYLE } from '@/components/layout/scroll-content'
 import { SectionLabel } from '@/components/layout/section'
 import { RowGroupItem } from '@/components/ui/card'
 
+/** In screens. A short window keeps each keystroke of a search cheap to render. */
+const RENDER_WINDOW_SIZE = 5
+
 export interface FactorSection {
   title: string
-  matches: FactorMatch[]
-}
-
-type Item =
-  | { type: 'label'; key: string; title: string; isFirst: boolean }
-  | { type: 'factor'; key: string; match: FactorMatch; isFirst: boolean; isLast: boolean }
-
-function toItems(sections: FactorSection[]): Item[] {
-  return sections
-    .filter(({ matches }) => matches.length > 0)
-    .flatMap(({ title, matches }, sectionIndex): Item[] => [
-      { type: 'label', key: `label-${sectionIndex}`, title, isFirst: sectionIndex === 0 },
-      ...matches.map((match, index): Item => ({
-        type: 'factor',
-        key: match.factor.id,
-        match,
-        isFirst: index === 0,
-        isLast: index === matches.length - 1,
-      })),
-    ])
+  data: FactorMatch[]
+  /** Shown above the title, even if the section is empty. */
+  introduction?: ReactNode
 }
 
 interface FactorListProps extends Pick<
-  FlashListProps<Item>,
-  | 'ListHeaderComponent'
-  | 'ListFooterComponent'
-  | 'ListEmptyComponent'
-  | 'contentContainerStyle'
-  | 'refreshControl'
+  SectionListProps<FactorMatch>,
+  'ListFooterComponent' | 'contentContainerStyle' | 'refreshControl'
 > {
   sections: FactorSection[]
   /** The list returns to its top, where the best match is, whenever this value changes. */
@@ -44,37 +25,41 @@ interface FactorListProps extends Pick<
   renderMatch: (match: FactorMatch) => ReactElement
 }
 
-/** A virtualised list of search results. Empty sections are omitted. */
+/** Not a FlashList: version 2.0 throws if a row reports its layout after the data has shrunk. */
 export function FactorList({
-  sections,
   searchKey,
   renderMatch,
   ...listProps
 }: FactorListProps): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null)
-  useEffect(() => listRef.current?.scrollToTop(), [searchKey])
+  const listRef = useRef<SectionList<FactorMatch, FactorSection>>(null)
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false })
+  }, [searchKey])
 
   return (
-    <FlashList
+    <SectionList<FactorMatch, FactorSection>
       ref={listRef}
-      data={toItems(sections)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      keyExtractor={({ factor }) => factor.id}
       contentContainerStyle={PAGE_STYLE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) =>
-        item.type === 'label' ? (
-          <View className={item.isFirst ? 'pt-0' : 'pt-4'}>
-            <SectionLabel title={item.title} />
-          </View>
-        ) : (
-          <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-            {renderMatch(item.match)}
-          </RowGroupItem>
-        )
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={16}
+      windowSize={RENDER_WINDOW_SIZE}
+      renderSectionHeader={({ section }) => (
+        <>
+          {section.introduction}
+          {section.data.length > 0 && <SectionLabel title={section.title} />}
+        </>
+      )}
+      renderSectionFooter={({ section }) =>
+        section.data.length > 0 ? <View className="h-4" /> : null
       }
+      renderItem={({ item, index, section }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+          {renderMatch(item)}
+        </RowGroupItem>
+      )}
       {...listProps}
     />
   )

@@ -1,5 +1,5 @@
 import type { FactorFilters, FactorSearch } from '@scopebook/emissions'
-import { useMemo, type ReactElement } from 'react'
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { ChipRow } from '@/components/ui/chip'
 import { FilterChip } from '@/components/ui/picker-chip'
@@ -10,19 +10,20 @@ export interface SearchCriteria extends Pick<FactorFilters, 'category' | 'region
   query: string
 }
 
-interface FactorSearchBarProps {
+interface FactorSearchBarProps extends PropsWithChildren {
   search: FactorSearch
   facilityCountry?: string
   criteria: SearchCriteria
   onChange: (criteria: SearchCriteria) => void
 }
 
-/** The search field and its filters. */
+/** The search field and its filters. `children` are further chips. */
 export function FactorSearchBar({
   search,
   facilityCountry,
   criteria,
   onChange,
+  children,
 }: FactorSearchBarProps): ReactElement {
   const { category, region, year } = criteria
   const regionOptions = useMemo(
@@ -67,6 +68,7 @@ export function FactorSearchBar({
           value={year}
           onChange={(value) => onChange({ ...criteria, year: value })}
         />
+        {children}
       </ChipRow>
     </View>
   )

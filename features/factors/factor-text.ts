@@ -39,15 +39,15 @@ export function findSource(
   return sourceId === null ? undefined : sourcesById.get(sourceId)
 }
 
-/** Returns "DESNZ · United Kingdom (proxy) · 2026". */
+/** Returns "DESNZ 2026 · United Kingdom (proxy)". */
 export function describeOrigin(
   { factor, isRegionProxy, isOtherYear }: FactorMatch,
   sourcesById: Map<string, FactorSource>,
 ): string {
+  const publisher = findSource(factor, sourcesById)?.publisher ?? 'Company factor'
   return [
-    findSource(factor, sourcesById)?.publisher ?? 'Company factor',
+    `${publisher} ${factor.year}${isOtherYear ? ' (other year)' : ''}`,
     `${getRegionName(factor.region)}${isRegionProxy ? ' (proxy)' : ''}`,
-    `${factor.year}${isOtherYear ? ' (other year)' : ''}`,
     ...listTagLabels(factor),
     ...(factor.archived ? ['Archived'] : []),
   ].join(' · ')

@@ -34,7 +34,7 @@ function listGasRows(factor: EmissionFactor, gwpSet: GwpSet, { formatExact }: Fo
     ...GWP_SET_IDS.map((id) => {
       const gwp = gwpBySet[id]
       return {
-        label: `Warming potential, ${getGwpSet(id).label}`,
+        label: `GWP, ${getGwpSet(id).label}`,
         value:
           gwp === undefined ? `${formatExact(co2eDirect ?? 0)} (source’s value)` : formatExact(gwp),
       }

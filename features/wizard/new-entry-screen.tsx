@@ -11,7 +11,7 @@ import { useQueuedEntries } from '@/features/queue/queue-provider'
 import { useAdapters } from '@/lib/device/adapters'
 import type { Draft } from './draft'
 import { NewEntryWizard } from './new-entry-wizard'
-import { createInitialValues, hasPrefill, type PrefillParams } from './prefill'
+import { conflictsWithPrefill, createInitialValues, type PrefillParams } from './prefill'
 import { resolveSelection, type WizardData } from './selection'
 import { useDraftStore } from './use-draft-store'
 import { WizardDataGate, WizardFallback } from './wizard-data-gate'
@@ -54,7 +54,10 @@ function DraftLoader({ data }: { data: WizardData }) {
     if (!draft) return startDraft(params)
     // The app ended after it queued this draft and before it cleared it.
     if (queuedEntries.some(({ input }) => input.id === draft.entryId)) return replaceDraft(params)
-    setSession({ draft, origin: hasPrefill(params) ? 'conflicting' : 'restored' })
+    setSession({
+      draft,
+      origin: conflictsWithPrefill(draft.values, params) ? 'conflicting' : 'restored',
+    })
   })
   useEffect(() => {
     draftStore.read().then((draft) => handleLoaded(draft), setLoadError)

@@ -14,8 +14,9 @@ const PREFILL_PARAM_NAMES = ['facilityId', 'periodId', 'month', 'category', 'fac
 
 export type PrefillParams = Partial<Record<(typeof PREFILL_PARAM_NAMES)[number], string>>
 
-export function hasPrefill(params: PrefillParams): boolean {
-  return PREFILL_PARAM_NAMES.some((name) => params[name])
+/** True if `params` ask for another entry than the one that `values` describe. */
+export function conflictsWithPrefill(values: WizardValues, params: PrefillParams): boolean {
+  return PREFILL_PARAM_NAMES.some((name) => params[name] && params[name] !== String(values[name]))
 }
 
 /** Returns a new entry's values. `selectedPeriod` is the one that the tabs show. */

@@ -12,12 +12,13 @@ import { IconTile } from '@/components/data/icon-tile'
 import { ListRow } from '@/components/data/list-row'
 import { Button } from '@/components/ui/button'
 import { RowGroup } from '@/components/ui/card'
+import { CompanyFactorsNotice } from '@/features/factors/company-factors-notice'
 import { useFactorCreatedListener } from '@/features/factors/factor-events'
-import { FactorList, type FactorSection } from '@/features/factors/factor-list'
+import { FactorList } from '@/features/factors/factor-list'
 import { FactorRow } from '@/features/factors/factor-row'
 import { FactorSearchBar, type SearchCriteria } from '@/features/factors/factor-search-bar'
 import { NoFactorFound, openFactorForm } from '@/features/factors/no-factor-found'
-import { useFormat, type Format } from '@/lib/format/use-format'
+import { useFormat } from '@/lib/format/use-format'
 import { usePermissions } from '@/lib/session/member-context'
 import { applyFactor, getFactorContext, listRecentSeries } from '../selection'
 import type { FactorStepProps } from './step-props'
@@ -61,23 +62,6 @@ function SearchHints({ hints, country, onSelect, onAddFactor }: SearchHintsProps
   )
 }
 
-function groupMatches(
-  matches: FactorMatch[],
-  { wizard, facility }: FactorStepProps,
-  format: Format,
-): FactorSection[] {
-  const usedSeriesIds = new Set(
-    listRecentSeries(wizard.data, facility.id).map(({ factorSeriesId }) => factorSeriesId),
-  )
-  const used = matches.filter(({ factor }) => usedSeriesIds.has(factor.seriesId))
-  const others = matches.filter(({ factor }) => !usedSeriesIds.has(factor.seriesId))
-  const noun = used.length > 0 ? 'more factor' : 'factor'
-  return [
-    { title: `Used at ${facility.name}`, matches: used },
-    { title: format.formatCount(others.length, noun, `${noun}s`), matches: others },
-  ]
-}
-
 export function FactorStep(props: FactorStepProps): ReactElement {
   const { wizard, facility, period } = props
   const { values, selection, data } = wizard
@@ -112,6 +96,20 @@ export function FactorStep(props: FactorStepProps): ReactElement {
       ]
     : []
   const otherMatches = matches.filter(({ factor }) => factor.id !== chosenFactor?.id)
+  const usedSeriesIds = listRecentSeries(data, facility.id).map((recent) => recent.factorSeriesId)
+  const isUsed = ({ factor }: FactorMatch) => usedSeriesIds.includes(factor.seriesId)
+  const usedMatches = otherMatches.filter(isUsed)
+  const remainingMatches = otherMatches.filter((match) => !isUsed(match))
+  const noun = chosenFactor || usedMatches.length > 0 ? 'more factor' : 'factor'
+
+  function renderFooter(): ReactElement | null {
+    if (matches.length === 0 && !chosenFactor && !hints.offSiteCharging) {
+      const clearFilters = isFiltered || category ? () => setCriteria({ query }) : undefined
+      return <NoFactorFound onAddFactor={addFactor} onClearFilters={clearFilters} />
+    }
+    if (!isAdmin) return null
+    return <Button variant="link" icon="add" label="Add a company factor" onPress={addFactor} />
+  }
 
   return (
     <>
@@ -124,8 +122,20 @@ export function FactorStep(props: FactorStepProps): ReactElement {
       <FactorList
         searchKey={deferredCriteria}
         sections={[
-          { title: 'Your choice', matches: chosenMatches },
-          ...groupMatches(otherMatches, props, format),
+          { introduction: <CompanyFactorsNotice />, title: 'Your choice', data: chosenMatches },
+          { title: `Used at ${facility.name}`, data: usedMatches },
+          {
+            introduction: (
+              <SearchHints
+                hints={hints}
+                country={facility.country}
+                onSelect={selectFactor}
+                onAddFactor={addFactor}
+              />
+            ),
+            title: format.formatCount(remainingMatches.length, noun, `${noun}s`),
+            data: remainingMatches,
+          },
         ]}
         renderMatch={(match) => (
           <FactorRow
@@ -137,33 +147,7 @@ export function FactorStep(props: FactorStepProps): ReactElement {
             onPress={() => selectFactor(match.factor)}
           />
         )}
-        ListHeaderComponent={
-          <SearchHints
-            hints={hints}
-            country={facility.country}
-            onSelect={selectFactor}
-            onAddFactor={addFactor}
-          />
-        }
-        ListEmptyComponent={
-          hints.offSiteCharging ? null : (
-            <NoFactorFound
-              onAddFactor={addFactor}
-              onClearFilters={isFiltered || category ? () => setCriteria({ query }) : undefined}
-            />
-          )
-        }
-        ListFooterComponent={
-          isAdmin && matches.length > 0 ? (
-            <Button
-              variant="link"
-              icon="add"
-              label="Add a company factor"
-              className="mt-3"
-              onPress={addFactor}
-            />
-          ) : null
-        }
+        ListFooterComponent={renderFooter()}
       />
     </>
   )

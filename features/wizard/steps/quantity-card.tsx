@@ -103,6 +103,13 @@ export function QuantityCard(props: AmountStepProps): ReactElement {
             onPress={() => wizard.setValues(applyFactor(values, variant))}
           />
         ))}
+      {wizard.errors.unit !== undefined && (
+        <Button
+          variant="secondary"
+          label={`My amount is in ${UNIT_DETAILS[factor.activityUnit].symbol}`}
+          onPress={() => wizard.setValues({ unit: factor.activityUnit })}
+        />
+      )}
     </Card>
   )
 }

@@ -24,7 +24,7 @@ function RecentEntryCard({ recent, onPress }: { recent: RecentEntry; onPress: ()
     >
       <CategoryTile category={recent.category} />
       <View className="flex-1">
-        <Text variant="small" weight="medium" numberOfLines={1}>
+        <Text variant="small" weight="medium" numberOfLines={2}>
           {factorName}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
