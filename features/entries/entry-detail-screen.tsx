@@ -73,7 +73,7 @@ export function EntryDetailScreen(): ReactElement {
               ) : (
                 <OfflineEntryCalculation entry={data} gwpSetId={data.gwpSetId} />
               )}
-              <EntryFacts entry={data} />
+              <EntryFacts entry={data} photos={data.photoKeys.map((key) => ({ key }))} />
               <EntryHistory entryId={data.id} />
               <Text variant="caption" color="muted" className="text-center">
                 {`Added by ${data.createdByName}, ${formatInstant(data.createdAt)}`}

@@ -8,6 +8,8 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { CalculationCard } from '@/features/factors/calculation-card'
 import { useFactorCatalogue } from '@/features/factors/factor-catalogue'
+import { PhotoGallery } from '@/features/photos/photo-gallery'
+import type { EntryPhoto } from '@/features/queue/queued-entry'
 import type { Entry } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
 
@@ -63,7 +65,12 @@ export function OfflineEntryCalculation(
   return <EntryCalculation {...props} factor={factor} />
 }
 
-export function EntryFacts({ entry }: { entry: EntryValues }): ReactElement {
+interface EntryFactsProps {
+  entry: EntryValues
+  photos: EntryPhoto[]
+}
+
+export function EntryFacts({ entry, photos }: EntryFactsProps): ReactElement {
   const { formatQuantity } = useFormat()
   return (
     <>
@@ -89,6 +96,11 @@ export function EntryFacts({ entry }: { entry: EntryValues }): ReactElement {
           <Text selectable>{entry.note}</Text>
         </Card>
       ) : null}
+      {photos.length > 0 && (
+        <Card title="Evidence photos">
+          <PhotoGallery photos={photos} />
+        </Card>
+      )}
     </>
   )
 }

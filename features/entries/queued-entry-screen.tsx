@@ -73,7 +73,7 @@ function QueuedEntryDetail({ entry, onDiscard }: { entry: QueuedEntry; onDiscard
         <LockNotice period={period} />
         {isFailed && <OfflineWriteNotice action="send this entry again" />}
         <OfflineEntryCalculation entry={values} gwpSetId={period?.gwpSetId} />
-        <EntryFacts entry={values} />
+        <EntryFacts entry={values} photos={entry.photos} />
         <Button
           variant="dangerOutline"
           icon="trash-outline"
