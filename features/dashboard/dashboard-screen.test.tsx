@@ -42,7 +42,7 @@ it('opens the entries of the month chosen in the trend', async () => {
 })
 
 it.each([
-  [/^Scope 1/, 'scope=1'],
+  [/Direct/, 'scope=1'],
   [/Vehicle fuel/, 'category=mobile_fuel'],
   [/^Hamburg office/, 'facilityId=facility-1'],
 ])('opens the entries behind %s', async (name, query) => {

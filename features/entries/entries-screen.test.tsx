@@ -26,7 +26,7 @@ function renderEntries(list, url = '/entries') {
 
 /** Swipe actions are hidden from screen readers until their row is swiped. */
 function querySwipeAction(name) {
-  return screen.queryByRole('button', { name, includeHiddenElements: true })
+  return screen.queryByText(name, { includeHiddenElements: true })
 }
 
 describe('list', () => {

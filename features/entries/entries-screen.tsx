@@ -20,10 +20,10 @@ import { useFormat } from '@/lib/format/use-format'
 import { EntryFilterBar } from './entry-filter-bar'
 import {
   describeEntryFilters,
+  getEntriesHref,
   hasActiveFilter,
   openEntryWizard,
   parseEntryFilters,
-  toFilterParams,
   type EntryFilterParams,
   type EntryFilters,
 } from './entry-filters'
@@ -36,7 +36,7 @@ import { ENTRY_SORT_OPTIONS, useEntryTable } from './use-entry-table'
 
 /** The route's parameters are the only copy of the filters, so that any screen can link to them. */
 function setFilters(filters: EntryFilters): void {
-  router.setParams(toFilterParams(filters))
+  router.navigate(getEntriesHref(filters))
 }
 
 function PeriodEntries({ period }: { period: Period }) {

@@ -53,14 +53,8 @@ export function describeEntryFilters(
   return labels.filter(Boolean).join(' · ')
 }
 
-/** Names every key, so that `router.setParams` removes the filters that are not set. */
-export function toFilterParams(filters: EntryFilters): EntryFilterParams {
-  const { facilityId, scope, category, month } = filters
-  return { facilityId, scope: scope?.toString(), category, month: month?.toString() }
-}
-
 export function getEntriesHref(filters: EntryFilters): Href {
-  return { pathname: '/entries', params: toFilterParams(filters) }
+  return { pathname: '/entries', params: { ...filters } }
 }
 
 /** Opens the entry wizard with the facility preselected, unless it is archived. */
