@@ -52,7 +52,7 @@ test('a figure replaces the filter that an earlier one set', async ({ page }) =>
 
 test('the pickers stay in view when the dashboard is scrolled', async ({ page }) => {
   await signIn(page, getDemoAccount('viewer'))
-  await page.getByText('Purchased energy, two ways').scrollIntoViewIfNeeded()
+  await page.getByText('Market-based').scrollIntoViewIfNeeded()
 
   await expect(page.getByText('Total emissions')).not.toBeInViewport()
   await expect(page.getByRole('button', { name: /^Reporting period/ }).last()).toBeInViewport()

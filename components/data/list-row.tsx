@@ -33,17 +33,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text weight="medium" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
-            {subtitle}
+      {/* A wide `trailing` moves below the text instead of squeezing it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-24">
+          <Text weight="medium" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {isChecked === true && <Icon name="checkmark-circle" size={24} color="primary" />}
       {isChecked === false && <Icon name="ellipse-outline" size={24} color="border" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}

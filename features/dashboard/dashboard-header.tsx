@@ -129,10 +129,10 @@ export function CompactHeader(props: HeaderProps): ReactElement {
   const { formatTonnes } = useFormat()
   return (
     <View
-      className="absolute inset-x-0 top-0 flex-row items-center gap-2 bg-brand px-4"
+      className="absolute inset-x-0 top-0 flex-row flex-wrap items-center gap-x-2 bg-brand px-4 py-1.5"
       style={{ minHeight: COMPACT_HEADER_HEIGHT }}
     >
-      <View className="max-w-[45%] flex-row flex-wrap items-baseline gap-x-1">
+      <View className="flex-row items-baseline gap-x-1">
         <Text variant="section" color="on-brand" maxFontSizeMultiplier={1.2}>
           {props.dashboard ? formatTonnes(props.dashboard.totalCo2eKg) : '—'}
         </Text>
@@ -140,10 +140,12 @@ export function CompactHeader(props: HeaderProps): ReactElement {
           tCO₂e
         </Text>
       </View>
-      <View className="ml-auto">
-        <PeriodChip appearance="brand" />
+      <View className="shrink grow basis-52 flex-row justify-end gap-2">
+        <View>
+          <PeriodChip appearance="brand" />
+        </View>
+        <FacilityChip {...props} />
       </View>
-      <FacilityChip {...props} />
     </View>
   )
 }

@@ -39,7 +39,7 @@ function BarRow({ label, value, leading, onPress, children }: BarRowProps) {
           <Text variant="small" numberOfLines={2} className="flex-1">
             {label}
           </Text>
-          <Text variant="small" weight="semibold">
+          <Text variant="small" weight="semibold" className="shrink-0">
             {value}
           </Text>
         </View>

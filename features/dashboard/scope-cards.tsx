@@ -76,14 +76,14 @@ export function Scope2Card({ dashboard, onOpenEntries }: DashboardCardProps): Re
     { label: 'Market-based', basis: 'Your contracts', co2eKg: marketCo2eKg },
   ]
   return (
-    <Card title="Purchased energy, two ways">
+    <Card title="Scope 2, by method">
       <View className="flex-row flex-wrap gap-2">
         {methods.map(({ label, basis, co2eKg }) => (
           <Pressable
             key={label}
             role="button"
             onPress={() => onOpenEntries({ scope: 2 })}
-            className="grow basis-28 rounded-xl bg-scope-2-surface p-3 active:opacity-70"
+            className="min-w-[45%] grow rounded-xl bg-scope-2-surface p-3 active:opacity-70"
           >
             <Text variant="caption" weight="medium">
               {label}

@@ -61,7 +61,7 @@ export function SetupCard({ hasFacility, hasPeriod }: SetupCardProps): ReactElem
       <Step
         icon="calendar-outline"
         title="A reporting period"
-        description="The year and the standard you report to"
+        description="Its year and its standard"
         isDone={hasPeriod}
       />
       <Step
