@@ -48,6 +48,7 @@ function EntryActions({ entry, canEdit, canDelete }: EntryPermissions & { entry:
 export function EntryDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
   const { query, latest } = useEntry(id)
+  const isOnline = useIsOnline()
   const isDeleted = getErrorData(query.error)?.errorCode === 'NOT_FOUND'
   const entry = isDeleted ? undefined : latest?.entry
   const period = usePeriods().data?.find((candidate) => candidate.id === entry?.periodId)
@@ -64,9 +65,13 @@ export function EntryDetailScreen(): ReactElement {
         <QueryContent query={{ ...query, data: entry }}>
           {(data) => (
             <>
-              <OfflineBanner
-                query={{ dataUpdatedAt: latest?.updatedAt ?? 0, isRefetchError: query.isError }}
-              />
+              {hasActions && !isOnline ? (
+                <OfflineWriteNotice action="change this entry" />
+              ) : (
+                <OfflineBanner
+                  query={{ dataUpdatedAt: latest?.updatedAt ?? 0, isRefetchError: query.isError }}
+                />
+              )}
               <LockNotice period={period} />
               {factor || query.isFetching ? (
                 <EntryCalculation entry={data} gwpSetId={data.gwpSetId} factor={factor} />
@@ -78,7 +83,6 @@ export function EntryDetailScreen(): ReactElement {
               <Text variant="caption" color="muted" className="text-center">
                 {`Added by ${data.createdByName}, ${formatInstant(data.createdAt)}`}
               </Text>
-              {hasActions && <OfflineWriteNotice action="change this entry" />}
             </>
           )}
         </QueryContent>

@@ -67,7 +67,7 @@ export function FacilityForm({ title, facility }: FacilityFormProps): ReactEleme
     type: facility?.type ?? 'office',
     country: facility?.country ?? companyCountry ?? '',
     city: facility?.city ?? '',
-    area: facility?.areaM2 ? format.formatExact(facility.areaM2) : '',
+    area: facility?.areaM2 ? format.formatInput(facility.areaM2) : '',
   })
   const mutation = useMutation({
     mutationFn: (input: Inputs['facility']['create']) =>
