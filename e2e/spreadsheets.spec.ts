@@ -47,6 +47,14 @@ test('a filled-in template becomes entries', async ({ page }) => {
   expect(await listEntries(company)).toMatchObject({ entryCount: 2, totalCo2eKg: 8064.75 })
 })
 
+test('an import leads to its entries', async ({ page }) => {
+  await importTemplate(page, (await createCompany()).admin)
+
+  await pressButton(page, 'See entries')
+
+  await expect(page.getByRole('button', { name: /Fleet diesel/ })).toHaveCount(2)
+})
+
 test('a supplier’s file is mapped, asked about and summed per month', async ({ page }) => {
   const company = await createCompany()
   await openFromMore(page, company.admin, /Import a spreadsheet/)
