@@ -1,6 +1,17 @@
 import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
 import { createRootComponent } from '../create-root-component'
+import { DevPanel } from './dev-panel'
 import { createBrowserAdapters } from './stand-ins/browser-adapters'
 
-registerRootComponent(createRootComponent(createBrowserAdapters()))
+const adapters = createBrowserAdapters()
+const App = createRootComponent(adapters)
+
+registerRootComponent(function Preview() {
+  return (
+    <>
+      <App />
+      <DevPanel apiUrl={adapters.apiUrl} />
+    </>
+  )
+})

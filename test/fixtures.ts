@@ -1,4 +1,5 @@
 import { resolvePermissions } from '@scopebook/emissions'
+import type { NewEntry } from '@/features/queue/queued-entry'
 import type { CurrentUser, Entry, Period, Schemas } from '@/lib/api/types'
 
 /** View only, unless `permissions` grants more. */
@@ -178,5 +179,16 @@ export function buildReport(overrides = {}): Schemas['Report'] {
       },
     ],
     ...overrides,
+  }
+}
+
+/** What the wizard hands to the queue. */
+export function buildNewEntry(input = {}, photoUris = []): NewEntry {
+  const { facilityId, periodId, factorId, month, quantity, unit } = buildEntry()
+  const { facilityName, factorName, category, year, co2eKg } = buildEntry()
+  return {
+    input: { id: 'queued-1', facilityId, periodId, factorId, month, quantity, unit, ...input },
+    photos: photoUris.map((uri) => ({ uri })),
+    summary: { facilityName, factorName, category, year, co2eKg },
   }
 }

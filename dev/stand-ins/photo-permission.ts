@@ -9,6 +9,11 @@ export function setPhotoPermissionDenied(isDenied: boolean): void {
   window.dispatchEvent(new Event('storage'))
 }
 
+export function subscribeToPhotoPermission(listener: () => void): () => void {
+  window.addEventListener('storage', listener)
+  return () => window.removeEventListener('storage', listener)
+}
+
 /** Stands in for the app's page in the system's settings. */
 export function openBrowserSettings(): void {
   if (window.confirm('Allow Scopebook to use the camera and photos?')) {

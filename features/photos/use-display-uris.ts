@@ -27,8 +27,7 @@ export function useDisplayUris(photos: EntryPhoto[]): UseQueryResult<string>[] {
     queries: photos.map((photo) => ({
       queryKey: ['photo', photo],
       queryFn: () => resolveDisplayUri(photo),
-      // An absolute URI is not valid after a restart.
-      meta: { isTransient: true },
+      // Keeps the absolute URI, which a restart may invalidate, out of the persisted cache.
       gcTime: 0,
     })),
   })

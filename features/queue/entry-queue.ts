@@ -1,4 +1,4 @@
-import { UserFacingError } from '@/lib/api/errors'
+import { isNetworkError, UserFacingError } from '@/lib/api/errors'
 import { findStoredEntry, sendEntry, type SenderDependencies } from './entry-sender'
 import type { QueueRecord } from './queue-table'
 import type { NewEntry, QueuedEntry } from './queued-entry'
@@ -42,6 +42,8 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
   const listeners = new Set<() => void>()
   const failureCounts = new Map<string, number>()
   const retryTimeouts = new Map<string, ReturnType<typeof setTimeout>>()
+  /** An entry can be sent while the user is still confirming its discard. */
+  const storedIds = new Set<string>()
   let records: QueueRecord[] | null = null
   let isStopped = true
   let lastTask: Promise<unknown> = Promise.resolve()
@@ -90,6 +92,7 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
     if (!record || isStopped || !isOnline()) return false
     try {
       const outcome = await sendEntry(dependencies, record)
+      if (outcome.type === 'stored') storedIds.add(record.input.id)
       if (outcome.type === 'refused') await table.markFailed(record, outcome.errorCode)
       if (outcome.type !== 'superseded') await refreshQueries()
       if (outcome.type === 'stored') await table.removeRevision(record)
@@ -110,14 +113,17 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
   }
 
   async function discardUnconfirmed(id: string): Promise<void> {
-    const record = (await table.list()).find(({ input }) => input.id === id)
-    const isStored = (await findStoredEntry(client, id)) !== null
-    if (isStored) await refreshQueries()
+    const record = records?.find(({ input }) => input.id === id)
+    const isStored = await findStoredEntry(client, id).then(Boolean, (error: unknown) => {
+      if (!isNetworkError(error)) throw error
+      throw new UserFacingError('This entry may already be saved. Connect to check and discard it.')
+    })
+    if (isStored) {
+      storedIds.add(id)
+      await refreshQueries()
+    }
     if (record) await table.removeRevision(record)
     await load()
-    if (isStored) {
-      throw new UserFacingError('This entry had already been saved. You’ll find it in Entries.')
-    }
   }
 
   return {
@@ -151,6 +157,9 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
       await load()
       if (records?.some(({ input }) => input.id === id)) {
         await runExclusively(() => discardUnconfirmed(id))
+      }
+      if (storedIds.has(id)) {
+        throw new UserFacingError('This entry had already been saved. You’ll find it in Entries.')
       }
     },
   }

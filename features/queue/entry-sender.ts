@@ -116,8 +116,10 @@ async function createEntry(
   if (current?.revision !== record.revision) return { type: 'superseded' }
 
   try {
-    await client.entry.create.mutate(input)
-    return { type: 'stored' }
+    const stored = await client.entry.create.mutate(input)
+    // An edit back to the first content counts as a repeat, even if another edit was stored between.
+    if (record.revision === 1 || stored.version === 1) return { type: 'stored' }
+    return await reconcileStoredEntry(client, stored, input)
   } catch (error) {
     const errorCode = requireRefusalCode(error)
     const mayBeStored = record.isUnconfirmed || errorCode === 'ENTRY_ID_CONFLICT'

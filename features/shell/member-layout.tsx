@@ -6,6 +6,7 @@ import { WizardDataPrefetch } from '@/features/wizard/wizard-data-prefetch'
 import { MemberProvider } from '@/lib/session/member-provider'
 import { useSessionState } from '@/lib/session/session-context'
 import { getOwnerKey } from '@/lib/storage/owner-slot'
+import { OfflinePrefetch } from './offline-prefetch'
 
 /** Everything that needs view permission. */
 export function MemberLayout(): ReactElement | null {
@@ -16,6 +17,7 @@ export function MemberLayout(): ReactElement | null {
     <MemberProvider key={getOwnerKey(user)} user={user}>
       {user.permissions.canEdit && <WizardDataPrefetch />}
       <SelectedPeriodProvider>
+        <OfflinePrefetch />
         <QueueProvider>
           <Stack screenOptions={{ headerShown: false }} />
         </QueueProvider>

@@ -12,6 +12,7 @@ import { LocalDatabaseContext } from '@/lib/storage/local-database'
 import { ThemeRoot, useColors, useIsDark } from '@/lib/theme/theme'
 import { useAppFonts } from '@/lib/theme/use-app-fonts'
 import { useAccountMonitor } from './use-account-monitor'
+import { useLocalDataCleanup } from './use-local-data-cleanup'
 import { useStartup } from './use-startup'
 
 function RootStack(): ReactElement {
@@ -21,6 +22,7 @@ function RootStack(): ReactElement {
   const { background } = useColors()
   useConnectivityMonitor()
   useAccountMonitor()
+  useLocalDataCleanup()
   useEffect(() => void hideAsync(), [])
 
   return (

@@ -1,16 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { clearForeignCaches } from '@/lib/session/member-provider'
-import { useSessionState, useSessionStore } from '@/lib/session/session-context'
-import { useLocalDatabase } from '@/lib/storage/local-database'
+import { useSessionStore } from '@/lib/session/session-context'
 
-/** Keeps the user's permissions current, and clears the cache when the user may no longer view it. */
+/** Keeps the user's permissions current. */
 export function useAccountMonitor(): void {
   const session = useSessionStore()
-  const database = useLocalDatabase()
-  const { user } = useSessionState()
-
-  useEffect(() => void clearForeignCaches(database, session), [database, session, user])
 
   useEffect(() => {
     function reloadUserIf(shouldReload: boolean): void {

@@ -1,12 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { MutationCache, QueryClient } from '@tanstack/react-query'
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
-import Constants from 'expo-constants'
-import type { OwnerSlot } from '../storage/owner-slot'
 import { getErrorData } from './errors'
 
 const STALE_TIME_MS = 30_000
-const MAX_CACHED_QUERY_AGE_MS = 90 * 24 * 60 * 60 * 1000
 
 function isServerError(error: unknown): boolean {
   return (getErrorData(error)?.httpStatus ?? 0) >= 500
@@ -29,28 +24,4 @@ export function createQueryClient(): QueryClient {
     mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
   })
   return queryClient
-}
-
-export function createPersistOptions(
-  slot: OwnerSlot,
-): Omit<PersistQueryClientOptions, 'queryClient'> {
-  return {
-    persister: createAsyncStoragePersister({
-      storage: {
-        getItem: slot.read,
-        setItem: (_key, content) => slot.write(content),
-        removeItem: slot.clear,
-      },
-    }),
-    maxAge: Infinity,
-    // Another app version may expect other response shapes.
-    buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      // By default a query whose last refetch failed is dropped, which is every query when offline.
-      shouldDehydrateQuery: ({ state, meta }) =>
-        !meta?.isTransient &&
-        state.data !== undefined &&
-        Date.now() - state.dataUpdatedAt < MAX_CACHED_QUERY_AGE_MS,
-    },
-  }
 }

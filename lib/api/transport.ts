@@ -9,11 +9,17 @@ export interface RequestOptions {
   method?: string
   headers?: Record<string, string>
   body?: RequestInit['body']
-  /** Time allowed until the response's headers arrive. */
+  /** Time allowed for the whole response or, for a file, until its headers arrive. */
   timeoutMs?: number
 }
 
 export type SendRequest = (path: string, options?: RequestOptions) => Promise<Response>
+
+/** A file stays a stream. Any other body is read here, where the timeout still applies. */
+async function bufferBody(response: Response): Promise<Response> {
+  const isFile = response.ok && !response.headers.get('Content-Type')?.includes('json')
+  return isFile ? response : new Response(await response.text(), { status: response.status })
+}
 
 /** Every request reports its outcome to `onlineManager`, which drives the offline banner. */
 export function createTransport({
@@ -24,7 +30,15 @@ export function createTransport({
     const controller = new AbortController()
     const timeout = setTimeout(() => controller.abort(), timeoutMs)
     try {
-      const response = await fetch(`${apiUrl}${path}`, { ...init, signal: controller.signal })
+      const response = await new Promise<Response>((resolve, reject) => {
+        // On Android, expo/fetch's `text` never settles after an abort or a dropped connection.
+        controller.signal.addEventListener('abort', () =>
+          reject(new Error(`Timeout after ${timeoutMs} ms`)),
+        )
+        fetch(`${apiUrl}${path}`, { ...init, signal: controller.signal })
+          .then(bufferBody)
+          .then(resolve, reject)
+      })
       onlineManager.setOnline(true)
       return response
     } catch (cause) {

@@ -1,40 +1,35 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react'
-import { createPersistOptions, createQueryClient } from '../api/query-client'
+import { createPersistOptions } from '../api/cache-persistence'
+import { createQueryClient } from '../api/query-client'
 import { createApiClient, TRPCProvider } from '../api/trpc'
 import type { CurrentUser } from '../api/types'
 import type { SqlDatabase } from '../device/adapters'
 import { useLocalDatabase } from '../storage/local-database'
-import { createOwnerSlot, getOwnerKey } from '../storage/owner-slot'
+import { createOwnerSlot, getOwnerKey, getViewerKey } from '../storage/owner-slot'
 import { MemberContext } from './member-context'
 import { useSessionStore } from './session-context'
 import type { SessionStore } from './session-store'
-
-function getViewerKey(session: SessionStore): string | null {
-  const { user } = session.getState()
-  return user?.permissions.canView ? getOwnerKey(user) : null
-}
-
-/** Deletes every cached response that the current session may not see. */
-export function clearForeignCaches(database: SqlDatabase, session: SessionStore): Promise<void> {
-  return database.run('delete from query_caches where owner is not ?', [getViewerKey(session)])
-}
 
 function createClients(database: SqlDatabase, session: SessionStore, user: CurrentUser) {
   const ownerKey = getOwnerKey(user)
   const slot = createOwnerSlot(database, 'query_caches', ownerKey)
   const send = session.createSender(user.id)
+  const queryClient = createQueryClient()
   return {
     send,
     trpcClient: createApiClient(send),
-    queryClient: createQueryClient(),
-    persistOptions: createPersistOptions({
-      ...slot,
-      // The persister throttles its writes, so one may arrive after the cache was cleared.
-      async write(content) {
-        if (getViewerKey(session) === ownerKey) await slot.write(content)
+    queryClient,
+    persistOptions: createPersistOptions(
+      {
+        ...slot,
+        // The persister throttles its writes, so one may arrive after the cache was cleared.
+        async write(content) {
+          if (getViewerKey(session.getState().user) === ownerKey) await slot.write(content)
+        },
       },
-    }),
+      queryClient,
+    ),
   }
 }
 

@@ -1,3 +1,4 @@
+import type { CurrentUser } from '../api/types'
 import type { SqlDatabase } from '../device/adapters'
 
 /** One text value that belongs to one owner. */
@@ -9,6 +10,11 @@ export interface OwnerSlot {
 
 export function getOwnerKey(user: { id: string; companyId: string | null }): string {
   return `${user.id}/${user.companyId}`
+}
+
+/** The key of the only owner whose cached data may be on the phone. */
+export function getViewerKey(user: CurrentUser | null): string | null {
+  return user?.permissions.canView ? getOwnerKey(user) : null
 }
 
 export function createOwnerSlot(

@@ -47,6 +47,9 @@ export function createFileStore(directory: string): FileStore {
       }
     },
 
-    remove: (key) => rm(path.join(directory, key), { force: true }),
+    remove: (key) =>
+      rm(path.join(directory, key), { force: true }).catch((error: unknown) => {
+        throw createStorageError('delete from', error)
+      }),
   }
 }
