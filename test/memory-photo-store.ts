@@ -6,7 +6,6 @@ export function createMemoryPhotoStore() {
   const removedUris = new Set()
   const downloads = new Map()
   return {
-    downloads,
     async add() {
       const uri = `photos/${randomUUID()}.jpg`
       addedUris.add(uri)

@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Notice } from '@/components/ui/notice'
+import { getEntriesHref } from '@/features/entries/entry-filters'
 import { useFormat } from '@/lib/format/use-format'
 import { useQueuedEntries } from './queue-provider'
 
@@ -26,8 +27,7 @@ export function QueueNotice({ periodId, facilityId }: QueueNoticeProps): ReactEl
       message={failedCount > 0 ? `${failedCount} couldn’t be saved.` : 'Waiting to be sent.'}
       action={{
         label: 'View',
-        onPress: () =>
-          router.navigate(facilityId ? `/entries?facilityId=${facilityId}` : '/entries'),
+        onPress: () => router.navigate(getEntriesHref({ facilityId })),
       }}
     />
   )
