@@ -9,7 +9,7 @@ import { buildCredentials, createMemoryTokenStore } from '@/test/test-device'
 import { createQueueTable } from './queue-table'
 
 const SEED = 14064
-const RUN_COUNT = 400
+const RUN_COUNT = 1000
 const ABSENT = 'absent'
 const CRASHED = Symbol('crashed')
 
@@ -179,6 +179,10 @@ async function createSimulation(faults) {
     expectedContents,
   }
 }
+
+// A crashed process's request timeout would otherwise fire during a later run.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }))
+afterEach(() => jest.useRealTimers())
 
 it('leaves each entry either stored once with all its photos, or on the phone with a reason', async () => {
   const property = fc.asyncProperty(

@@ -1,4 +1,5 @@
 import { isNetworkError, UserFacingError } from '@/lib/api/errors'
+import { createSerialRunner } from '@/lib/serial-runner'
 import { findStoredEntry, sendEntry, type SenderDependencies } from './entry-sender'
 import type { QueueRecord } from './queue-table'
 import type { NewEntry, QueuedEntry } from './queued-entry'
@@ -46,14 +47,8 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
   const storedIds = new Set<string>()
   let records: QueueRecord[] | null = null
   let isStopped = true
-  let lastTask: Promise<unknown> = Promise.resolve()
-
-  /** Attempts and confirmed discards run one at a time. */
-  function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task)
-    lastTask = Promise.allSettled([result])
-    return result
-  }
+  /** Attempts, and discards that ask the server, run one at a time. */
+  const runSerially = createSerialRunner()
 
   async function load(): Promise<void> {
     records = await table.list()
@@ -104,7 +99,7 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
   }
 
   async function sendDueEntries(): Promise<void> {
-    while (await runExclusively(sendNextEntry));
+    while (await runSerially(sendNextEntry));
   }
 
   function resumeEntry(id: string): void {
@@ -156,7 +151,7 @@ export function createEntryQueue(dependencies: QueueDependencies): EntryQueue {
       await table.removeUnlessUnconfirmed(id)
       await load()
       if (records?.some(({ input }) => input.id === id)) {
-        await runExclusively(() => discardUnconfirmed(id))
+        await runSerially(() => discardUnconfirmed(id))
       }
       if (storedIds.has(id)) {
         throw new UserFacingError('This entry had already been saved. You’ll find it in Entries.')

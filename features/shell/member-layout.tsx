@@ -2,7 +2,6 @@ import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { SelectedPeriodProvider } from '@/features/periods/selected-period'
 import { QueueProvider } from '@/features/queue/queue-provider'
-import { WizardDataPrefetch } from '@/features/wizard/wizard-data-prefetch'
 import { MemberProvider } from '@/lib/session/member-provider'
 import { useSessionState } from '@/lib/session/session-context'
 import { getOwnerKey } from '@/lib/storage/owner-slot'
@@ -15,7 +14,6 @@ export function MemberLayout(): ReactElement | null {
 
   return (
     <MemberProvider key={getOwnerKey(user)} user={user}>
-      {user.permissions.canEdit && <WizardDataPrefetch />}
       <SelectedPeriodProvider>
         <OfflinePrefetch />
         <QueueProvider>

@@ -1,8 +1,9 @@
-import { loadLibraryHeader } from '@scopebook/emissions/library'
-import { useQueries, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useEntries } from '@/features/entries/use-entry-table'
+import { useFacilities } from '@/features/facilities/use-facilities'
 import { useFacilitySummaries } from '@/features/facilities/use-facility-summaries'
+import { useCompanyFactors, useLibraryChanges } from '@/features/factors/factor-catalogue'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
 import { useTRPC } from '@/lib/api/trpc'
 
@@ -18,15 +19,10 @@ function PeriodPrefetch({ periodId }: { periodId: string }): null {
  * each write and never evicted from the cache, even if the user has not opened those screens.
  */
 export function OfflinePrefetch(): ReactElement | null {
-  const trpc = useTRPC()
   const { period } = useSelectedPeriod()
-  useQueries({
-    queries: [
-      trpc.facility.list.queryOptions({}),
-      trpc.factor.listCompany.queryOptions(),
-      trpc.factor.listLibraryChanges.queryOptions({ sinceVersion: loadLibraryHeader().version }),
-      trpc.entry.listRecent.queryOptions(),
-    ],
-  })
+  useFacilities()
+  useCompanyFactors()
+  useLibraryChanges()
+  useQuery(useTRPC().entry.listRecent.queryOptions())
   return period ? <PeriodPrefetch periodId={period.id} /> : null
 }

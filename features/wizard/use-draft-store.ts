@@ -13,22 +13,13 @@ export interface DraftStore {
 }
 
 function createDraftStore(slot: OwnerSlot, decimalSeparator: DecimalSeparator): DraftStore {
-  let lastOperation: Promise<unknown> = Promise.resolve()
-
-  /** Native SQLite calls may overlap, and a late write must not undo a later one or a clear. */
-  function runInOrder(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation)
-    lastOperation = Promise.allSettled([result])
-    return result
-  }
-
   return {
     async read() {
       const content = await slot.read()
       return content === null ? null : parseDraft(content, decimalSeparator)
     },
-    write: (draft) => runInOrder(() => slot.write(serializeDraft(draft, decimalSeparator))),
-    clear: () => runInOrder(slot.clear),
+    write: (draft) => slot.write(serializeDraft(draft, decimalSeparator)),
+    clear: slot.clear,
   }
 }
 

@@ -13,6 +13,7 @@ export interface TokenStore {
 
 export type SqlValue = string | number | null
 
+/** Statements take effect and resolve in the order of their calls. */
 export interface SqlDatabase {
   /** Runs several statements without parameters. */
   execute: (script: string) => Promise<void>
