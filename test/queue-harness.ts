@@ -25,9 +25,8 @@ export function createModelServer() {
 
   function writeEntry(entry) {
     if (state.isLocked) throw new ApiRefusal(409, 'PERIOD_LOCKED')
-    if (!entry.photoKeys.every((key) => state.photoKeys.has(key))) {
-      throw new ApiRefusal(400, 'PHOTO_NOT_FOUND')
-    }
+    const missingKey = entry.photoKeys.find((key) => !state.photoKeys.has(key))
+    if (missingKey) throw new ApiRefusal(400, 'PHOTO_NOT_FOUND', { key: missingKey })
     state.entries.set(entry.id, entry)
     return entry
   }

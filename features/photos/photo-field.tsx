@@ -110,6 +110,15 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactElement 
   return (
     <Section title="Evidence photos" detail={`${photos.length} of ${LIMITS.photoCount}`}>
       <View className="gap-3">
+        {/* Above the buttons, since the row may be the last thing in view. */}
+        {problem === 'failed' && (
+          <Notice
+            tone="danger"
+            title="Couldn’t add a photo."
+            message="Try another one, or free up space on this phone."
+          />
+        )}
+        {typeof problem === 'object' && <DeniedNotice source={problem.deniedSource} />}
         <PhotoGallery
           photos={photos}
           onRemove={(removedIndex) => onChange(photos.filter((_, index) => index !== removedIndex))}
@@ -121,14 +130,6 @@ export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactElement 
             </>
           )}
         </PhotoGallery>
-        {problem === 'failed' && (
-          <Notice
-            tone="danger"
-            title="Couldn’t add a photo."
-            message="Try another one, or free up space on this phone."
-          />
-        )}
-        {typeof problem === 'object' && <DeniedNotice source={problem.deniedSource} />}
       </View>
     </Section>
   )

@@ -105,7 +105,7 @@ describe('sending', () => {
     server.removeUnusedPhotos()
     server.isLocked = false
 
-    await queue.retry(ID)
+    await enqueueAndSend(buildNewEntry({}, ['a']))
     await queue.sendAll()
 
     expect(server.entries.get(ID).photoKeys).toEqual(['key-of-a'])
@@ -125,6 +125,23 @@ describe('a refusal', () => {
     await enqueueAndSend(buildNewEntry({}, ['missing']))
 
     expect([listStates(), server.entries.size]).toEqual([['PHOTO_NOT_FOUND'], 0])
+  })
+
+  it('fails an entry that names a removed upload with no local file', async () => {
+    await enqueueAndSend({ ...buildNewEntry(), photos: [{ key: 'removed' }] })
+
+    expect(listStates()).toEqual(['PHOTO_NOT_FOUND'])
+  })
+
+  it('sends a failed entry on retry', async () => {
+    server.isLocked = true
+    await enqueueAndSend()
+    server.isLocked = false
+
+    await queue.retry(ID)
+    await queue.sendAll()
+
+    expect([listStates(), server.entries.size]).toEqual([[], 1])
   })
 
   it('does not fail an entry that was stored before the permission was lost', async () => {

@@ -17,21 +17,21 @@ export interface SenderDependencies {
 export type SendOutcome =
   { type: 'stored' | 'superseded' } | { type: 'refused'; errorCode: ErrorCode }
 
-/** These concern the session or the connection. The same entry may succeed later. */
+/** After these refusals the same entry may succeed without the user's help. */
 const TRANSIENT_CODES: ErrorCode[] = [
   'UNAUTHENTICATED',
   'ACCOUNT_DISABLED',
   'NO_COMPANY',
   'HTTPS_REQUIRED',
+  'PHOTO_NOT_FOUND',
 ]
 
-/** Returns the code of a refusal that a retry would repeat, and rethrows any other error. */
-function requireRefusalCode(error: unknown): ErrorCode {
+/** Returns the code of a refusal that a retry would repeat, and null for any other error. */
+function getRefusalCode(error: unknown): ErrorCode | null {
   if (error instanceof MissingPhotoError) return 'PHOTO_NOT_FOUND'
   const data = getErrorData(error)
-  if (!data || data.httpStatus >= 500 || data.httpStatus === 429) throw error
-  if (TRANSIENT_CODES.includes(data.errorCode)) throw error
-  return data.errorCode
+  if (!data || data.httpStatus >= 500 || data.httpStatus === 429) return null
+  return TRANSIENT_CODES.includes(data.errorCode) ? null : data.errorCode
 }
 
 export async function findStoredEntry(
@@ -83,8 +83,8 @@ async function reconcileStoredEntry(
     await client.entry.update.mutate({ ...fields, id: input.id, version: 1 })
     return { type: 'stored' }
   } catch (error) {
-    const errorCode = requireRefusalCode(error)
-    return errorCode === 'PHOTO_NOT_FOUND' ? { type: 'refused', errorCode } : conflict
+    if (getRefusalCode(error)) return conflict
+    throw error
   }
 }
 
@@ -121,7 +121,8 @@ async function createEntry(
     if (record.revision === 1 || stored.version === 1) return { type: 'stored' }
     return await reconcileStoredEntry(client, stored, input)
   } catch (error) {
-    const errorCode = requireRefusalCode(error)
+    const errorCode = getRefusalCode(error)
+    if (!errorCode) throw error
     const mayBeStored = record.isUnconfirmed || errorCode === 'ENTRY_ID_CONFLICT'
     const stored = mayBeStored ? await findStoredEntry(client, input.id) : null
     const outcome: SendOutcome = stored
@@ -132,7 +133,8 @@ async function createEntry(
   }
 }
 
-async function uploadAndCreate(
+/** Makes one attempt. Rejects if the entry should stay pending. */
+export async function sendEntry(
   dependencies: SenderDependencies,
   record: QueueRecord,
 ): Promise<SendOutcome> {
@@ -140,19 +142,17 @@ async function uploadAndCreate(
     const photoKeys = await uploadPhotos(dependencies, record)
     return await createEntry(dependencies, record, { ...record.input, photoKeys })
   } catch (error) {
-    return { type: 'refused', errorCode: requireRefusalCode(error) }
+    const errorCode = getRefusalCode(error)
+    if (errorCode) return { type: 'refused', errorCode }
+    const data = getErrorData(error)
+    if (data?.errorCode !== 'PHOTO_NOT_FOUND') throw error
+
+    const hasNoLocalFile = record.photos.some(
+      (photo) => 'key' in photo && photo.key === data.details.key,
+    )
+    if (hasNoLocalFile) return { type: 'refused', errorCode: data.errorCode }
+    // The server removes uploads that no entry names, so the next attempt uploads them again.
+    await dependencies.table.setUploadedKeys(record.input.id, {})
+    throw error
   }
-}
-
-/** Makes one attempt. Rejects if the entry should stay pending. */
-export async function sendEntry(
-  dependencies: SenderDependencies,
-  record: QueueRecord,
-): Promise<SendOutcome> {
-  const outcome = await uploadAndCreate(dependencies, record)
-  if (outcome.type !== 'refused' || outcome.errorCode !== 'PHOTO_NOT_FOUND') return outcome
-
-  // The server removes uploads that no entry names, so the remembered keys may be gone.
-  await dependencies.table.setUploadedKeys(record.input.id, {})
-  return uploadAndCreate(dependencies, { ...record, uploadedKeys: {} })
 }

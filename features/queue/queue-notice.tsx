@@ -19,12 +19,12 @@ export function QueueNotice({ periodId, facilityId }: QueueNoticeProps): ReactEl
   if (entries.length === 0) return null
 
   const failedCount = entries.filter(({ state }) => state === 'failed').length
+  const failureText = failedCount > 0 ? ` ${failedCount} couldn’t be saved.` : ''
   return (
     <Notice
       tone="warning"
       icon={failedCount > 0 ? 'alert-circle-outline' : 'cloud-upload-outline'}
-      title={`${formatCount(entries.length, 'entry', 'entries')} not yet counted.`}
-      message={failedCount > 0 ? `${failedCount} couldn’t be saved.` : 'Waiting to be sent.'}
+      message={`${formatCount(entries.length, 'entry', 'entries')} not yet counted.${failureText}`}
       action={{
         label: 'View',
         onPress: () => router.navigate(getEntriesHref({ facilityId })),
