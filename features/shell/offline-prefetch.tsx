@@ -5,6 +5,7 @@ import { useFacilities } from '@/features/facilities/use-facilities'
 import { useFacilitySummaries } from '@/features/facilities/use-facility-summaries'
 import { useCompanyFactors, useLibraryChanges } from '@/features/factors/factor-catalogue'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
+import { useReports } from '@/features/reports/use-reports'
 import { useTRPC } from '@/lib/api/trpc'
 
 function PeriodPrefetch({ periodId }: { periodId: string }): null {
@@ -21,6 +22,7 @@ function PeriodPrefetch({ periodId }: { periodId: string }): null {
 export function OfflinePrefetch(): ReactElement | null {
   const { period } = useSelectedPeriod()
   useFacilities()
+  useReports()
   useCompanyFactors()
   useLibraryChanges()
   useQuery(useTRPC().entry.listRecent.queryOptions())
