@@ -55,12 +55,14 @@ export function createRowReader(
   function readNumber(row: Row, column: Column, maximum: number): number | undefined {
     const cell = getCell(row, column)
     const value = parseNumberCell(cell, decimalSeparator)
-    if (value !== null && value >= 0 && value <= maximum) return value
+    const isInRange = value !== null && value >= LIMITS.minPositiveAmount && value <= maximum
+    if (value === 0 || isInRange) return value
 
     const report = (cause: string) =>
       findings.addProblem(row, column, `${quoteCell(cell)} ${cause}`)
     if (cell === '') return findings.addProblem(row, column, 'The number is missing.')
-    if (value !== null) return report(value < 0 ? 'is below zero.' : describeMaximum(maximum))
+    if (value !== null && value > maximum) return report(describeMaximum(maximum))
+    if (value !== null) return report(value < 0 ? 'is below zero.' : 'is too close to zero.')
     const mark = decimalSeparator === '.' ? 'point' : 'comma'
     return report(
       isNumberCell(cell)
