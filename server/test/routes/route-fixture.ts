@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto'
-import { insertPhoto } from '../database-probes'
 import { buildDirectFactorInput, createTestCompany } from '../fixtures'
+import { createImage, uploadPhoto } from '../photos'
 import { uploadFile } from '../spreadsheets'
 
+export const PHOTO = await createImage().jpeg().toBuffer()
 const METER_FILE = Buffer.from('Date,Reading\n2025-06-15,120\n2025-07-15,140')
 
 /** A test company with one entry, and the steps that bring it to the state a route needs. */
 export async function createRouteFixture(server) {
   const company = await createTestCompany(server)
-  const { admin, companyId, period, facility, factor } = company
+  const { admin, period, facility, factor } = company
   const entry = await company.createEntry()
   const periodId = period.id
   const facilityId = facility.id
@@ -38,8 +38,8 @@ export async function createRouteFixture(server) {
       month: 4,
       quantity: 100,
       unit: 'kWh',
-      note: randomUUID(),
-      photoKeys: [await insertPhoto(server, companyId)],
+      note: 'Invoice 17',
+      photoKeys: [await uploadPhoto(admin, PHOTO)],
       isEstimated: true,
       marketInstrument: {
         type: 'contract',

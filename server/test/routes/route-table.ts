@@ -5,8 +5,10 @@ import {
   DIESEL_FACTOR_INPUT,
   TEST_PASSWORD,
 } from '../fixtures'
+import { uploadPhoto } from '../photos'
 import { COMPLETE_DISCLOSURES } from '../report-fixtures'
 import { listFieldPaths } from './route-client'
+import { PHOTO } from './route-fixture'
 
 const ADMINS = ['admin', 'otherAdmin']
 const EDITORS = ['canEdit', ...ADMINS]
@@ -150,7 +152,9 @@ export const ROUTES = {
   'report.submit': [EDITORS, byReport('draft')],
   'report.approve': [ADMINS, byReport('submitted')],
   'report.reject': [ADMINS, byReport('submitted', { comment: 'March is missing' })],
-  downloadReportPdf: [EXPORTERS, byReport('approved')],
+
+  uploadPhoto: [EDITORS, () => ({ file: PHOTO })],
+  getPhoto: [VIEWERS, async ({ admin }) => ({ key: await uploadPhoto(admin, PHOTO) })],
 
   exportPeriod: [EXPORTERS, ({ periodId }) => ({ id: periodId, format: 'csv' })],
   getImportTemplate: [EDITORS, () => ({ format: 'xlsx' })],
