@@ -1,10 +1,6 @@
 import { expect, it } from 'vitest'
 import { getErrorCode } from '../test/api-client'
-import {
-  holdLock,
-  insertPhoto,
-  listRollupDifferences,
-} from '../test/database-probes'
+import { holdLock, insertPhoto, listRollupDifferences } from '../test/database-probes'
 import { buildFacilityInput, buildPeriodInput } from '../test/fixtures'
 import { createRouteFixture } from '../test/routes/route-fixture'
 import { downloadExport } from '../test/spreadsheets'
@@ -76,7 +72,9 @@ it('finishes every kind of write at once with no deadlock and no exhausted pool'
 
 it("serves other companies while one company's entries wait for their period", async () => {
   const [busy, other] = await Promise.all([createRouteFixture(server), createRouteFixture(server)])
-  const lock = await holdLock(server, 'select from periods where id = $1 for update', [busy.periodId])
+  const lock = await holdLock(server, 'select from periods where id = $1 for update', [
+    busy.periodId,
+  ])
   const waitingWrites = Array.from({ length: 30 }, () => getErrorCode(busy.createEntry()))
   await lock.waitForBlockedQueries(MAX_CONCURRENT_ENTRY_WRITES)
 

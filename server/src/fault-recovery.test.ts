@@ -34,7 +34,8 @@ async function startServerProcess() {
   const headers = { 'X-Forwarded-Proto': 'https' }
 
   return {
-    createClient: ({ accessToken }) => createApiClient(`http://127.0.0.1:${port}`, accessToken, headers),
+    createClient: ({ accessToken }) =>
+      createApiClient(`http://127.0.0.1:${port}`, accessToken, headers),
     kill() {
       child.kill('SIGKILL')
       return result
@@ -137,7 +138,11 @@ describe('dropped database connections', () => {
 
     // Two rounds drop more connections than the pool holds.
     for (let round = 0; round < 2; round += 1) {
-      const outcomes = await interruptWrites(serverProcess, writes, serverProcess.terminateConnections)
+      const outcomes = await interruptWrites(
+        serverProcess,
+        writes,
+        serverProcess.terminateConnections,
+      )
       expect(outcomes).toEqual(writes.map(() => 'SERVICE_UNAVAILABLE'))
     }
 

@@ -1,5 +1,7 @@
+import { LIMITS } from '@scopebook/emissions'
 import { describe, expect, it } from 'vitest'
 import { getOutcome } from '../../test/auth-client'
+import { buildDirectFactorInput, buildFacilityInput, buildPeriodInput } from '../../test/fixtures'
 import {
   isMultipart,
   listDocumentedFields,
@@ -12,6 +14,7 @@ import {
 } from '../../test/routes/route-client'
 import { createRouteFixture } from '../../test/routes/route-fixture'
 import { ROUTE_CASES } from '../../test/routes/route-table'
+import { TEMPLATE_HEADER } from '../../test/spreadsheets'
 import { startTestServer } from '../../test/test-server'
 
 const server = await startTestServer()
@@ -68,7 +71,11 @@ it.for(ROUTES_WITH_INPUT)('$name refuses invalid values in every field', async (
   for (const field of new Set([...inputFields, ...listDocumentedFields(name)])) {
     const checks = listInvalidValues(name, field).map(([label, value]) => {
       const invalidInput = replaceField(input, field.split('.'), value)
-      return listProblems(name, `${field} = ${label}`, sendRequest(fixture.admin, name, invalidInput))
+      return listProblems(
+        name,
+        `${field} = ${label}`,
+        sendRequest(fixture.admin, name, invalidInput),
+      )
     })
     problems.push(...(await Promise.all(checks)).flat())
   }
@@ -149,4 +156,52 @@ it('reports a vanishingly small imported quantity as a row problem', async () =>
   const { body } = await sendRequest(fixture.admin, 'previewImport', { ...fixture.upload, file })
 
   expect(body).toMatchObject({ canCommit: false, errors: [{ row: 2, column: 'Reading' }] })
+})
+
+it('refuses an imported CSV file that holds a NUL', async () => {
+  const { admin, facility, periodId } = await createRouteFixture(server)
+  const file = Buffer.from(`${TEMPLATE_HEADER}\n${facility.name},3,Test diesel,5,L,a\0b`)
+
+  const response = sendRequest(admin, 'previewImport', { periodId, file })
+
+  expect(await getOutcome(response)).toBe('400 IMPORT_UNREADABLE')
+})
+
+it('still reads a company whose amounts go from the smallest allowed to the largest', async () => {
+  const { admin, periodId, createEntry } = await createRouteFixture(server)
+  const { minPositiveAmount } = LIMITS
+  const facilityInput = buildFacilityInput({ areaM2: minPositiveAmount })
+  const { id: facilityId } = await admin.mutate('facility.create', facilityInput)
+  const basePeriod = await admin.mutate('period.create', buildPeriodInput(2024))
+  for (const [id, quantity, kgPerUnit] of [
+    [basePeriod.id, minPositiveAmount, minPositiveAmount],
+    [periodId, LIMITS.quantity, LIMITS.kgPerUnit],
+  ]) {
+    const factor = await admin.mutate(
+      'factor.create',
+      buildDirectFactorInput('waste', 'L', kgPerUnit),
+    )
+    for (const month of [1, 3, 12]) {
+      await createEntry({ periodId: id, facilityId, factorId: factor.id, month, quantity })
+    }
+  }
+  await admin.mutate('target.set', {
+    baseYear: 2024,
+    targetYear: 2030,
+    reductionPercent: 100,
+    scopes: [3],
+  })
+  await admin.mutate('disclosures.update', { periodId, values: { baseYear: 2024 } })
+  const report = await admin.mutate('report.generate', { periodId })
+
+  const calls = {
+    'dashboard.get': { periodId },
+    'check.list': { periodId },
+    'target.get': undefined,
+    exportPeriod: { id: periodId, format: 'xlsx' },
+    downloadReportPdf: { id: report.id },
+  }
+  for (const [name, input] of Object.entries(calls)) {
+    expect(await getOutcome(sendRequest(admin, name, input)), name).toBe('200')
+  }
 })

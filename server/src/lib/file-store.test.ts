@@ -27,17 +27,20 @@ async function listFiles({ companyId }) {
   return readdir(`${server.mediaDirectory}/photos/${companyId}`)
 }
 
-it.each(['ENOSPC', 'EROFS', 'EACCES'])('answers a write that fails with %s with 503', async (code) => {
-  const { admin } = await createTestCompany(server)
-  failNextWriteHalfway(code)
+it.each(['ENOSPC', 'EROFS', 'EACCES'])(
+  'answers a write that fails with %s with 503',
+  async (code) => {
+    const { admin } = await createTestCompany(server)
+    failNextWriteHalfway(code)
 
-  const { body } = await postPhoto(admin, photo)
+    const { body } = await postPhoto(admin, photo)
 
-  expect(body.error).toMatchObject({
-    message: `Cannot write to the media directory (${code})`,
-    data: { httpStatus: 503, errorCode: 'STORAGE_UNAVAILABLE' },
-  })
-})
+    expect(body.error).toMatchObject({
+      message: `Cannot write to the media directory (${code})`,
+      data: { httpStatus: 503, errorCode: 'STORAGE_UNAVAILABLE' },
+    })
+  },
+)
 
 it('leaves no partial file when the disk fills up', async () => {
   const company = await createTestCompany(server)
@@ -50,7 +53,7 @@ it('leaves no partial file when the disk fills up', async () => {
 
 it('keeps a stored photo when its repeated upload fails', async () => {
   const { admin } = await createTestCompany(server)
-  const key = await uploadPhoto(admin, photo)
+  const key = await uploadPhoto(admin)
   const { body: storedContent } = await admin.get(`/media/${key}`)
   failNextWriteHalfway('ENOSPC')
 
@@ -61,7 +64,7 @@ it('keeps a stored photo when its repeated upload fails', async () => {
 
 it('answers a read that fails with 503', async () => {
   const { admin } = await createTestCompany(server)
-  const key = await uploadPhoto(admin, photo)
+  const key = await uploadPhoto(admin)
   vi.mocked(readFile).mockRejectedValueOnce(createSystemError('EIO'))
 
   expect(await getOutcome(admin.get(`/media/${key}`))).toBe('503 STORAGE_UNAVAILABLE')

@@ -4,13 +4,13 @@ import { z } from 'zod'
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u
 
+export const storableTextCheck = z.refine<string>(
+  (text) => !UNSTORABLE_CHARACTER.test(text),
+  'Contains NUL or an unpaired surrogate',
+)
+
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine((text) => !UNSTORABLE_CHARACTER.test(text), 'Contains NUL or an unpaired surrogate')
+  return z.string().trim().min(minLength).max(maxLength).check(storableTextCheck)
 }
 
 export function createPositiveAmountSchema(maximum: number): z.ZodNumber {

@@ -3,7 +3,10 @@ import { Ajv2020 } from 'ajv/dist/2020'
 import addFormats from 'ajv-formats'
 
 const document = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'))
-const ajv = addFormats(new Ajv2020({ strict: false })).addSchema(document, 'openapi')
+const ajv = addFormats(new Ajv2020({ strict: false, formats: { sha256_hex: true } })).addSchema(
+  document,
+  'openapi',
+)
 
 /** The committed openapi.json's operations, by operation id. */
 export const OPERATIONS = Object.fromEntries(

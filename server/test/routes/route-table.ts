@@ -5,10 +5,9 @@ import {
   DIESEL_FACTOR_INPUT,
   TEST_PASSWORD,
 } from '../fixtures'
-import { uploadPhoto } from '../photos'
+import { createImage, uploadPhoto } from '../photos'
 import { COMPLETE_DISCLOSURES } from '../report-fixtures'
 import { listFieldPaths } from './route-client'
-import { PHOTO } from './route-fixture'
 
 const ADMINS = ['admin', 'otherAdmin']
 const EDITORS = ['canEdit', ...ADMINS]
@@ -123,7 +122,10 @@ export const ROUTES = {
   'check.list': [VIEWERS, byPeriodAndFacility],
   'check.getCounts': [VIEWERS, byPeriodAndFacility],
   'check.getCoverage': [VIEWERS, byPeriodAndFacility],
-  'check.inspectEntry': [EDITORS, ({ entry, buildEntryInput }) => buildEntryInput({ id: entry.id })],
+  'check.inspectEntry': [
+    EDITORS,
+    ({ entry, buildEntryInput }) => buildEntryInput({ id: entry.id }),
+  ],
   'check.markNoActivity': [EDITORS, byEmptyMonth],
   'check.unmarkNoActivity': [EDITORS, byEmptyMonth],
 
@@ -152,9 +154,10 @@ export const ROUTES = {
   'report.submit': [EDITORS, byReport('draft')],
   'report.approve': [ADMINS, byReport('submitted')],
   'report.reject': [ADMINS, byReport('submitted', { comment: 'March is missing' })],
+  downloadReportPdf: [EXPORTERS, byReport('approved')],
 
-  uploadPhoto: [EDITORS, () => ({ file: PHOTO })],
-  getPhoto: [VIEWERS, async ({ admin }) => ({ key: await uploadPhoto(admin, PHOTO) })],
+  uploadPhoto: [EDITORS, async () => ({ file: await createImage().jpeg().toBuffer() })],
+  getPhoto: [VIEWERS, async ({ admin }) => ({ key: await uploadPhoto(admin) })],
 
   exportPeriod: [EXPORTERS, ({ periodId }) => ({ id: periodId, format: 'csv' })],
   getImportTemplate: [EDITORS, () => ({ format: 'xlsx' })],

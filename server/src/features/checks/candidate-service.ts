@@ -3,6 +3,7 @@ import { and, eq, ne } from 'drizzle-orm'
 import type { Queryable } from '../../db/client'
 import { entries } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
+import { DomainError } from '../../lib/domain-error'
 import { deriveEntryValues } from '../entries/entry-values'
 import { getFacilityRow } from '../facilities/facility-service'
 import { getFactor } from '../factors/factor-service'
@@ -10,6 +11,18 @@ import { getGwpSet } from '../factors/library-service'
 import { getPeriodRow } from '../periods/period-access-service'
 import type { Candidate, CandidateCheck } from './check-schemas'
 import { listComparedPeriodIds, listFactorUsages } from './series-service'
+
+/** `id` may be that of an entry which is not stored yet. */
+async function assertNotForeignEntry(
+  database: Queryable,
+  companyId: string,
+  id: string,
+): Promise<void> {
+  const isForeign = and(eq(entries.id, id), ne(entries.companyId, companyId))
+  if ((await database.$count(entries, isForeign)) > 0) {
+    throw new DomainError('NOT_FOUND', `Entry ${id} does not exist`)
+  }
+}
 
 /** Checks an entry before it is saved. Nothing is stored. */
 export async function checkCandidate(
@@ -20,6 +33,7 @@ export async function checkCandidate(
   const { id, periodId, facilityId, factorId } = candidate
   const period = await getPeriodRow(database, companyId, periodId)
   await getFacilityRow(database, companyId, facilityId)
+  if (id) await assertNotForeignEntry(database, companyId, id)
   const factor = await getFactor(database, companyId, factorId)
   const gwpSet = await getGwpSet(database, period.gwpSetId)
   const { category, year, month, quantity, unit, convertedQuantity, co2eKg } = deriveEntryValues(

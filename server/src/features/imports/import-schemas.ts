@@ -1,9 +1,9 @@
 import { z } from 'zod'
-import { factorIdSchema, idSchema } from '../../lib/input-schemas'
+import { factorIdSchema, idSchema, storableTextCheck } from '../../lib/input-schemas'
 import { categorySchema, instantSchema, unitSchema } from '../../lib/output-schemas'
 import { factorSchema } from '../factors/factor-schemas'
 
-const labelSchema = z.string().min(1).max(300)
+const labelSchema = z.string().min(1).max(300).check(storableTextCheck)
 const dateOrderSchema = z.enum(['day_first', 'month_first'])
 export type DateOrder = z.infer<typeof dateOrderSchema>
 

@@ -45,7 +45,8 @@ async function createScenario() {
   const company = await createTestCompany(server)
   const { admin, period } = company
   const periodId = period.id
-  const createFactor = (...values) => admin.mutate('factor.create', buildDirectFactorInput(...values))
+  const createFactor = (...values) =>
+    admin.mutate('factor.create', buildDirectFactorInput(...values))
   const facilities = [company.facility, await admin.mutate('facility.create', buildFacilityInput())]
   const factors = [
     company.factor,
@@ -105,7 +106,9 @@ async function createScenario() {
       const importId = pickItem(model.importIds, index)
       if (!importId) return
       await admin.mutate('import.undo', { importId })
-      model.entries = model.entries.filter((entry) => entry.importId !== importId || entry.version > 1)
+      model.entries = model.entries.filter(
+        (entry) => entry.importId !== importId || entry.version > 1,
+      )
     },
     async changeGwpSet({ gwpSetId }) {
       await admin.mutate('period.update', { ...period, gwpSetId })
@@ -139,7 +142,8 @@ async function assertTotalsAgree({ admin, periodId, model, listEntries }) {
   expect((await admin.query('period.list')).items).toMatchObject([{ totalCo2eKg, entryCount }])
 
   const rows = parseCsv(await downloadExport(admin, periodId, 'csv'))
-  const sumRows = (isIncluded) => sumExactly(rows.filter(isIncluded).map((row) => row['Total kg CO2e']))
+  const sumRows = (isIncluded) =>
+    sumExactly(rows.filter(isIncluded).map((row) => row['Total kg CO2e']))
   expect(await sumRows(() => true)).toBe(totalCo2eKg)
   for (const { name, co2eKg } of (await admin.query('facility.list', { periodId })).items) {
     expect(await sumRows((row) => row.Facility === name)).toBe(co2eKg)
@@ -158,13 +162,17 @@ async function assertTotalsAgree({ admin, periodId, model, listEntries }) {
   })
 }
 
-it('gives the same totals everywhere after any series of changes', { timeout: 180_000 }, async () => {
-  const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 25, size: 'max' })
-  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const scenario = await createScenario()
-    for (const step of steps) await scenario.actions[step.action](step)
-    await assertTotalsAgree(scenario)
-  })
+it(
+  'gives the same totals everywhere after any series of changes',
+  { timeout: 180_000 },
+  async () => {
+    const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 25, size: 'max' })
+    const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+      const scenario = await createScenario()
+      for (const step of steps) await scenario.actions[step.action](step)
+      await assertTotalsAgree(scenario)
+    })
 
-  await fc.assert(property, { seed: 14_064, numRuns: 25 })
-})
+    await fc.assert(property, { seed: 14_064, numRuns: 25 })
+  },
+)
