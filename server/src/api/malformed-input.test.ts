@@ -3,12 +3,12 @@ import { describe, expect, it } from 'vitest'
 import { getOutcome } from '../../test/auth-client'
 import { buildDirectFactorInput, buildFacilityInput, buildPeriodInput } from '../../test/fixtures'
 import {
+  createRawJson,
   isMultipart,
   listDocumentedFields,
   listFieldPaths,
   listSchemaViolations,
   OPERATIONS,
-  RawJson,
   replaceField,
   sendRequest,
 } from '../../test/routes/route-client'
@@ -27,13 +27,13 @@ const INVALID_VALUES = {
   'a NUL': 'a\0b',
   'a lone surrogate': 'a\ud800b',
   'a long text': 'x'.repeat(5000),
-  NaN: new RawJson('NaN'),
-  '1e999': new RawJson('1e999'),
+  NaN: createRawJson('NaN'),
+  '1e999': createRawJson('1e999'),
   '1e-320': 1e-320,
-  'a huge integer': new RawJson('99999999999999999999'),
+  'a huge integer': createRawJson('99999999999999999999'),
   'a huge negative integer': Number.MIN_SAFE_INTEGER,
   'the largest safe integer': Number.MAX_SAFE_INTEGER,
-  'deep JSON': new RawJson(buildNestedArray(2000)),
+  'deep JSON': createRawJson(buildNestedArray(2000)),
 }
 const INVALID_DATES = ['2025-02-29', '2025-13-01', '0000-01-01', '9999-12-31', '2025-01-01T00:00Z']
 const INVALID_CURSORS = ['\0', '_', '-1', '1e999', '1_1_99999999999999999999', "'--"]

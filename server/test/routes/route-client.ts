@@ -18,18 +18,16 @@ export const OPERATIONS = Object.fromEntries(
   ),
 )
 
-/** JSON text that `JSON.stringify` cannot produce, such as `1e999`. */
-export class RawJson {
-  constructor(text) {
-    this.text = text
-  }
+/** Stands for JSON text that `JSON.stringify` cannot produce, such as `1e999`. */
+export function createRawJson(rawJson) {
+  return { rawJson }
 }
 
 function serializeJson(input) {
   let rawText
   const json = JSON.stringify(input, (_, value) => {
-    if (!(value instanceof RawJson)) return value
-    rawText = value.text
+    if (!value?.rawJson) return value
+    rawText = value.rawJson
     return '<raw>'
   })
   return json?.replace('"<raw>"', rawText)
