@@ -47,7 +47,7 @@ const APPROVAL: Decision = {
 const REJECTION: Decision = {
   title: 'Reject report',
   consequence:
-    'The period is unlocked, so its entries can be corrected. This version stays on file with your comment.',
+    'Rejecting unlocks the period, so its entries can be corrected. This version stays on file with your comment.',
   commentLabel: 'What needs to change?',
   missingCommentError: 'Add a comment, so the team knows what to correct.',
   buttonVariant: 'danger',

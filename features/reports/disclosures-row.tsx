@@ -17,17 +17,16 @@ export function DisclosuresRow({ report }: { report: Report }): ReactElement {
   const { data: current } = useQuery(useTRPC().disclosures.get.queryOptions({ periodId }))
   const missingCount = (current ?? report).missingDisclosures.length
   const requiredCount = listRequiredDisclosures(standard).length
+  const missingText = current?.carriedOverFromYear
+    ? `Missing until an admin confirms the text from ${current.carriedOverFromYear}`
+    : `${missingCount} of ${requiredCount} required details missing`
   return (
     <ListRow
       leading={
         <IconTile icon="clipboard-outline" tone={missingCount > 0 ? 'warning' : 'success'} />
       }
       title="Report details"
-      subtitle={
-        missingCount > 0
-          ? `${missingCount} of ${requiredCount} required details missing`
-          : 'Every required detail is filled in'
-      }
+      subtitle={missingCount > 0 ? missingText : 'Every required detail is filled in'}
       hasChevron
       onPress={() => openDisclosures(periodId)}
     />

@@ -69,7 +69,9 @@ export function UnreportedPeriodCard({ period }: { period: Period }): ReactEleme
   const label = formatPeriodLabel(period)
   const hasEntries = period.entryCount > 0
   const totalText = `${formatCount(period.entryCount, 'entry', 'entries')} and ${formatTonnes(period.totalCo2eKg)} tCO₂e so far.`
-  const nextStep = canEdit ? 'A draft locks nothing.' : 'An editor or admin generates the report.'
+  const nextStep = canEdit
+    ? 'A draft leaves the period open.'
+    : 'An editor or admin generates the report.'
 
   return (
     <Card title={label} accessory={<Badge label="No report yet" />}>

@@ -14,6 +14,7 @@ import { Icon } from '@/components/ui/icon'
 import { Notice } from '@/components/ui/notice'
 import { ChecksSummaryCard } from '@/features/checks/checks-summary-card'
 import { useIsOnline } from '@/lib/api/connectivity'
+import { formatInstant } from '@/lib/format/dates'
 import { useFormat } from '@/lib/format/use-format'
 import { usePermissions } from '@/lib/session/member-context'
 import { useColors } from '@/lib/theme/theme'
@@ -21,7 +22,7 @@ import { ApprovalTimeline } from './approval-timeline'
 import { DisclosuresRow } from './disclosures-row'
 import { ReportFrame } from './report-frame'
 import { ReportStatusBadge } from './report-status-badge'
-import { describeLatestEvent, getReportTitle } from './report-text'
+import { getReportTitle } from './report-text'
 import { ReportTotalsCard } from './report-totals-card'
 import { useGenerateReport, useReports, useSharePdf, type Report } from './use-reports'
 
@@ -88,13 +89,7 @@ function StatusNotice({ report, isLatest }: { report: Report; isLatest: boolean 
     )
   }
   if (report.status === 'rejected') {
-    return (
-      <Notice
-        tone="danger"
-        title="Rejected."
-        message="Correct the data as the comment below asks, then generate a new version."
-      />
-    )
+    return <Notice tone="danger" title="Rejected." message={report.reviewComment ?? ''} />
   }
   if (report.status === 'voided') {
     return <Notice title="No longer valid." message="The period was reopened after approval." />
@@ -112,7 +107,7 @@ function EarlierVersions({ versions }: { versions: Report[] }) {
           <ListRow
             key={version.id}
             title={`Version ${version.version} · ${formatTonnes(version.totalCo2eKg)} t`}
-            subtitle={describeLatestEvent(version)}
+            subtitle={`Generated ${formatInstant(version.generatedAt)}`}
             trailing={<ReportStatusBadge status={version.status} />}
             hasChevron
             onPress={() => router.push(`/reports/${version.id}`)}

@@ -1,4 +1,4 @@
-import { SCOPE_DETAILS, SCOPES } from '@scopebook/emissions'
+import { RESULT_GROUPS, SCOPES } from '@scopebook/emissions'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { View } from 'react-native'
 import { Figure } from '@/components/data/figure'
@@ -46,14 +46,15 @@ export function ReportHeadlineCard({
 export function ReportTotalsCard({ report }: { report: Report }): ReactElement {
   const { formatCount, formatTonnes } = useFormat()
   const { totalsByScope, scope2MarketCo2eKg, estimatedCo2eKg, entryCount, facilityCount } = report
+  const groups = RESULT_GROUPS[report.standard]
   return (
     <ReportHeadlineCard report={report}>
       {SCOPES.map((scope) => (
         <View key={scope} accessible className="flex-row items-center gap-2">
           <ScopeDot scope={scope} />
           <Text variant="small" color="muted" className="flex-1">
-            <Text variant="small" weight="semibold">{`${SCOPE_DETAILS[scope].label} `}</Text>
-            {SCOPE_DETAILS[scope].summary}
+            <Text variant="small" weight="semibold">{`${groups[scope].label} `}</Text>
+            {groups[scope].summary}
           </Text>
           <Text variant="small" weight="semibold">
             {`${formatTonnes(totalsByScope[`s${scope}`])} t`}
@@ -63,7 +64,10 @@ export function ReportTotalsCard({ report }: { report: Report }): ReactElement {
       <Divider />
       <View className="gap-1.5">
         {totalsByScope.s2 + scope2MarketCo2eKg > 0 && (
-          <MemoRow label="Scope 2, market-based" value={`${formatTonnes(scope2MarketCo2eKg)} t`} />
+          <MemoRow
+            label={`${groups[2].label}, market-based`}
+            value={`${formatTonnes(scope2MarketCo2eKg)} t`}
+          />
         )}
         {estimatedCo2eKg > 0 && (
           <MemoRow label="From estimated data" value={`${formatTonnes(estimatedCo2eKg)} t`} />

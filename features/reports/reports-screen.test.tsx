@@ -82,7 +82,7 @@ describe('a report', () => {
     })
 
     await press('Submit for approval')
-    await expectText('The 2025 period is locked')
+    await expectText('The 2025 period will be locked')
     await expectText('2 things to check')
     await press('Submit and lock period')
 
@@ -144,6 +144,12 @@ describe('a report', () => {
     expect(api.listInputs('period.reopen')).toEqual([
       { id: 'period-2025', reason: 'Meter misread' },
     ])
+  })
+
+  it('groups its totals by category under ISO 14064-1', async () => {
+    await renderReports('/reports/report-1', [buildReport({ standard: 'ISO_14064_1' })])
+
+    await expectText('Categories 3–6 Other indirect')
   })
 
   it('links to its earlier versions', async () => {

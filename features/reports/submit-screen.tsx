@@ -1,4 +1,4 @@
-import { formatPeriodLabel, STANDARD_LABELS } from '@scopebook/emissions'
+import { formatPeriodLabel } from '@scopebook/emissions'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { IconTile } from '@/components/data/icon-tile'
@@ -65,12 +65,12 @@ function SubmitForm({ report }: { report: Report }) {
           <RowGroup>
             <ListRow
               leading={<IconTile icon="lock-closed-outline" tone="primary" />}
-              title={`The ${formatPeriodLabel(report)} period is locked`}
+              title={`The ${formatPeriodLabel(report)} period will be locked`}
               subtitle="Nobody can add, change or delete its entries. Entries still waiting on a phone won’t be saved."
             />
             <ListRow
               leading={<IconTile icon="person-outline" tone="primary" />}
-              title="An admin reviews the report"
+              title="An admin will review the report"
               subtitle="Approving keeps the period locked. Rejecting unlocks it."
             />
           </RowGroup>
@@ -80,9 +80,7 @@ function SubmitForm({ report }: { report: Report }) {
           <DisclosuresRow report={report} />
         </RowGroup>
         {report.missingDisclosures.length > 0 && (
-          <Notice
-            message={`You can still submit. The PDF will list what is missing, and won’t say that it follows ${STANDARD_LABELS[report.standard]}.`}
-          />
+          <Notice message="You can still submit. The PDF will list what is missing, and won’t claim to meet the standard." />
         )}
       </ScrollContent>
     </StackScreen>

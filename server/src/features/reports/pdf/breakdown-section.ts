@@ -11,7 +11,7 @@ import {
   type Row,
 } from './blocks'
 import { buildBar } from './charts'
-import { getScopeTotal, listScopeSegments } from './edition'
+import { getScopeTotal, getShortLabel, listScopeSegments } from './edition'
 import { formatExact, formatFixed, formatTonnes, NO_VALUE } from './format'
 import type { ReportContext } from './report-context'
 import { COLORS, SCOPE_COLORS } from './theme'
@@ -97,7 +97,7 @@ function buildFacilityRow(facility: FacilityResult): Row {
 
 function buildFacilityTable({ snapshot, edition }: ReportContext): Content {
   const { facilities, totals, totalsByScope } = snapshot
-  const titles = [...SCOPES.map((scope) => edition.groups[scope].shortLabel), 'Total']
+  const titles = [...SCOPES.map((scope) => getShortLabel(edition, scope)), 'Total']
   const totalCells = ['Total', ...listScopeCells(totalsByScope), formatTonnes(totals.co2eKg), '']
   return [
     buildSubheading('All facilities', 150),

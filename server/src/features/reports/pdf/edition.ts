@@ -3,6 +3,7 @@ import {
   CATEGORY_DETAILS,
   SCOPES,
   sumValues,
+  type ResultGroups,
   type Scope,
 } from '@scopebook/emissions'
 import type { TotalsByScope } from '../../totals/totals-service'
@@ -16,8 +17,7 @@ import { SCOPE_COLORS } from './theme'
 export interface Edition {
   /** Completes "prepared in accordance with". */
   standardTitle: string
-  /** The standard's names for the emissions of each scope. */
-  groups: Record<Scope, { label: string; shortLabel: string; summary: string }>
+  groups: ResultGroups
   resultsTitle: string
   resultsIntroduction: string
   mappingNote: string
@@ -27,6 +27,10 @@ export interface Edition {
 }
 
 export const RESULT_BAR_WIDTH = 100
+
+export function getShortLabel({ groups }: Edition, scope: Scope): string {
+  return groups[scope].shortLabel ?? groups[scope].label
+}
 
 export function getScopeTotal(totals: TotalsByScope, scope: Scope): number {
   return totals[`s${scope}`]

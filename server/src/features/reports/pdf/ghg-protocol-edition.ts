@@ -1,4 +1,10 @@
-import { SCOPE_3_CATEGORY_LABELS, SCOPE_DETAILS, sumValues, type Scope } from '@scopebook/emissions'
+import {
+  RESULT_GROUPS,
+  SCOPE_3_CATEGORY_LABELS,
+  SCOPE_DETAILS,
+  sumValues,
+  type Scope,
+} from '@scopebook/emissions'
 import type { CategoryResult, ReportSnapshot } from '../report-snapshot'
 import { buildIndentedCell, buildSwatchLabel, type Row } from './blocks'
 import {
@@ -59,14 +65,9 @@ function getMappingLabel({ scope, scope3Category }: CategoryResult): string {
   return `Scope 3, category ${scope3Category}: ${SCOPE_3_CATEGORY_LABELS[scope3Category]}`
 }
 
-function describeScope(scope: Scope): Edition['groups'][Scope] {
-  const { label, summary } = SCOPE_DETAILS[scope]
-  return { label, shortLabel: label, summary }
-}
-
 export const GHG_PROTOCOL_EDITION: Edition = {
   standardTitle: 'the GHG Protocol Corporate Accounting and Reporting Standard',
-  groups: { 1: describeScope(1), 2: describeScope(2), 3: describeScope(3) },
+  groups: RESULT_GROUPS.GHG_PROTOCOL,
   resultsTitle: 'Emissions by scope',
   resultsIntroduction:
     'Emissions are grouped into the GHG Protocol’s three scopes. Scope 3 categories that are not listed were not quantified.',

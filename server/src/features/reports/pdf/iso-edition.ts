@@ -2,6 +2,7 @@ import {
   calculatePercentages,
   ISO_CATEGORIES,
   ISO_CATEGORY_LABELS,
+  RESULT_GROUPS,
   type IsoCategory,
 } from '@scopebook/emissions'
 import type { ReportSnapshot } from '../report-snapshot'
@@ -43,11 +44,7 @@ function listResultRows(snapshot: ReportSnapshot): Row[] {
 
 export const ISO_EDITION: Edition = {
   standardTitle: 'ISO 14064-1',
-  groups: {
-    1: { label: 'Category 1', shortLabel: 'Cat. 1', summary: 'Direct' },
-    2: { label: 'Category 2', shortLabel: 'Cat. 2', summary: 'Imported energy' },
-    3: { label: 'Categories 3–6', shortLabel: 'Cat. 3–6', summary: 'Other indirect' },
-  },
+  groups: RESULT_GROUPS.ISO_14064_1,
   resultsTitle: 'Emissions by category',
   resultsIntroduction:
     'Emissions are grouped into the six categories of ISO 14064-1. Category 1 is direct and categories 2 to 6 are indirect. Imported energy is location-based.',

@@ -17,7 +17,7 @@ import {
   buildTable,
   type Row,
 } from './blocks'
-import { getScopeTotal, RESULT_BAR_WIDTH } from './edition'
+import { getScopeTotal, getShortLabel, RESULT_BAR_WIDTH } from './edition'
 import { formatQuantity, formatSignificant, formatTonnes, NO_VALUE } from './format'
 import type { ReportContext } from './report-context'
 import { COLORS } from './theme'
@@ -119,7 +119,7 @@ function buildGases({ snapshot: { gases, totalsByScope }, edition }: ReportConte
   ])
   const columns = SCOPES.flatMap((scope) =>
     ['t of gas', 'tCO₂e'].map((unit) => ({
-      title: `${edition.groups[scope].shortLabel}\n${unit}`,
+      title: `${getShortLabel(edition, scope)}\n${unit}`,
       width: 69,
       isNumeric: true,
     })),
