@@ -8,6 +8,7 @@ import {
   type Category,
   type EmissionFactor,
   type FactorContext,
+  type Unit,
 } from '@scopebook/emissions'
 import type { FactorCatalogue } from '@/features/factors/factor-catalogue'
 import type { Facility, Period, Schemas } from '@/lib/api/types'
@@ -91,13 +92,20 @@ export function applyCategory(values: WizardValues, category: Category): WizardV
 }
 
 /** A typed amount keeps its unit, so that it is never silently read in another one. */
-export function applyFactor(values: WizardValues, factor: EmissionFactor): WizardValues {
+export function applyFactor(
+  values: WizardValues,
+  factor: EmissionFactor,
+  preferredUnit: Unit = factor.activityUnit,
+): WizardValues {
+  const defaultUnit = listAcceptedUnits(factor).includes(preferredUnit)
+    ? preferredUnit
+    : factor.activityUnit
   const keepsUnit = values.unit !== null && values.quantityText.trim() !== ''
   return {
     ...values,
     category: factor.category,
     factorId: factor.id,
-    unit: keepsUnit ? values.unit : factor.activityUnit,
+    unit: keepsUnit ? values.unit : defaultUnit,
   }
 }
 
@@ -120,11 +128,10 @@ export function applyRecentEntry(
   if (!factor) return null
 
   return {
-    ...applyFactor(values, factor),
+    ...applyFactor(values, factor, recent.unit),
     facilityId: recent.facilityId,
     periodId: period.id,
     month: nextMonthPeriod ? nextMonth.month : null,
-    unit: listAcceptedUnits(factor).includes(recent.unit) ? recent.unit : factor.activityUnit,
   }
 }
 

@@ -1,7 +1,6 @@
 import { FACILITY_TYPE_LABELS, formatPeriodLabel, getRegionName } from '@scopebook/emissions'
-import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { FacilityTile } from '@/components/data/icon-tile'
 import { DetailRow, ListRow } from '@/components/data/list-row'
@@ -108,7 +107,7 @@ export function FacilityStep({
           <SearchField label="Search facilities" value={query} onChangeText={setQuery} />
         </View>
       )}
-      <FlashList
+      <FlatList
         // A new list for each search starts at its top.
         key={searchText}
         data={matches}

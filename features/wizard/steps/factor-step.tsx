@@ -26,11 +26,13 @@ import type { FactorStepProps } from './step-props'
 interface SearchHintsProps {
   hints: FactorSearchHints
   country: string
+  /** Without a query, a hint must leave room for the everyday factors below it. */
+  isBrief: boolean
   onSelect: (factor: EmissionFactor) => void
   onAddFactor: () => void
 }
 
-function SearchHints({ hints, country, onSelect, onAddFactor }: SearchHintsProps) {
+function SearchHints({ hints, country, isBrief, onSelect, onAddFactor }: SearchHintsProps) {
   const { isAdmin } = usePermissions()
   const { offSiteCharging, offersSupplierFactor } = hints
   if (!offSiteCharging && !offersSupplierFactor) return null
@@ -51,7 +53,11 @@ function SearchHints({ hints, country, onSelect, onAddFactor }: SearchHintsProps
         {offSiteCharging && (
           <ListRow
             title={OFF_SITE_CHARGING.title}
-            subtitle={OFF_SITE_CHARGING.description}
+            subtitle={
+              isBrief
+                ? 'Electric vehicles. On-site charging is already in the site’s bill.'
+                : OFF_SITE_CHARGING.description
+            }
             leading={<IconTile icon="battery-charging-outline" tone="scope-2" />}
             hasChevron
             onPress={() => onSelect(offSiteCharging.factor)}
@@ -129,6 +135,7 @@ export function FactorStep(props: FactorStepProps): ReactElement {
               <SearchHints
                 hints={hints}
                 country={facility.country}
+                isBrief={query === ''}
                 onSelect={selectFactor}
                 onAddFactor={addFactor}
               />

@@ -57,6 +57,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
 
   return (
     <ScrollContent>
+      <EntryWarnings candidate={{ ...fields, id: entryId }} />
       <CalculationCard
         factor={factor}
         gwpSetId={period.gwpSetId}
@@ -64,7 +65,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
         unit={fields.unit}
         marketInstrument={fields.marketInstrument}
       />
-      <EntryWarnings candidate={{ ...fields, id: entryId }} />
+
       <RowGroup>
         <DetailRow
           label="Facility"
