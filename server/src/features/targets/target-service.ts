@@ -4,7 +4,6 @@ import {
   isPartialYear,
   SCOPES,
   type ReductionTarget,
-  type TargetProgress,
   type YearTotal,
 } from '@scopebook/emissions'
 import { eq, getTableColumns, sql } from 'drizzle-orm'
@@ -71,14 +70,6 @@ export async function getTargetOverview(
   const target = await findTarget(database, companyId)
   const yearTotals = await listYearTotals(database, companyId)
   return { progress: target ? calculateTargetProgress(target, yearTotals) : null, yearTotals }
-}
-
-/** Returns null if the company has no target. */
-export async function getTargetProgress(
-  database: Queryable,
-  companyId: string,
-): Promise<TargetProgress | null> {
-  return (await getTargetOverview(database, companyId)).progress
 }
 
 export function setTarget(
