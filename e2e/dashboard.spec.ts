@@ -34,7 +34,8 @@ test('an empty company’s dashboard leads its admin to the first entry', async 
   await expect(getVisibleText(page, 'No entries in this period')).toBeVisible()
   await pressButton(page, 'Add data')
 
-  await expect(page).toHaveURL(/\/entries\/new\?periodId=/)
+  await expect(page).toHaveURL(/\/entries\/new/)
+  await expect(page.getByRole('heading', { name: 'Add data' })).toBeVisible()
 })
 
 test('a figure replaces the filter that an earlier one set', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { formatYearMonth } from '@scopebook/emissions'
+import { getShortMonthName } from '@scopebook/emissions'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -24,7 +24,7 @@ function QueuedEntryRow({ entry }: { entry: QueuedEntry }) {
   const { input, summary, state } = entry
   const details = [
     summary.facilityName,
-    formatYearMonth({ year: summary.year, month: input.month }),
+    `${getShortMonthName(input.month)} ${summary.year}`,
     formatQuantity(input.quantity, input.unit),
   ]
   return (

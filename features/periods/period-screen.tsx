@@ -18,19 +18,12 @@ import { usePermissions } from '@/lib/session/member-context'
 import { LockNotice } from './lock-notice'
 import { PeriodForm } from './period-form'
 import { getNewPeriodValues } from './period-form-values'
-import { usePeriods, useSelectedPeriod } from './selected-period'
+import { usePeriods } from './selected-period'
 
 const NEW_PERIOD_TITLE = 'New period'
 
 function PeriodFacts({ period }: { period: Period }) {
   const { formatExact, formatTonnes } = useFormat()
-  const { selectPeriod } = useSelectedPeriod()
-
-  function openReports(): void {
-    selectPeriod(period.id)
-    router.dismissTo('/reports')
-  }
-
   return (
     <>
       <LockNotice period={period} />
@@ -45,7 +38,11 @@ function PeriodFacts({ period }: { period: Period }) {
         <DetailRow label="Total" value={`${formatTonnes(period.totalCo2eKg)} tCO₂e`} />
       </RowGroup>
       {period.status === 'locked' && (
-        <Button variant="secondary" label="Go to reports" onPress={openReports} />
+        <Button
+          variant="secondary"
+          label="Go to reports"
+          onPress={() => router.dismissTo('/reports')}
+        />
       )}
     </>
   )
