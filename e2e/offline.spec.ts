@@ -9,9 +9,12 @@ let company
 test.beforeEach(async ({ page }) => {
   company = await createCompany()
   await company.createEntry({ month: 1 })
+  const prefetches = ['facility.list', 'factor.listCompany', 'entry.list'].map((name) =>
+    page.waitForResponse((response) => new URL(response.url()).pathname === `/trpc/${name}`),
+  )
   await signIn(page, company.admin)
   await expect(getVisibleText(page, 'Monthly trend')).toBeVisible()
-  await page.waitForLoadState('networkidle')
+  await Promise.all(prefetches)
 })
 
 async function listStoredEntries() {
@@ -90,6 +93,7 @@ test('a photo survives a restart without network, and arrives with its entry', a
   await attachPhoto(page)
   await saveEntry(page)
   await expect(getVisibleText(page, '1 entry not yet counted.')).toBeVisible()
+  await expect(page).toHaveURL('/')
   await page.reload()
   await expect(getVisibleText(page, /Showing data from/)).toBeVisible()
 
@@ -102,6 +106,17 @@ test('a photo survives a restart without network, and arrives with its entry', a
     'naturalWidth',
     1024,
   )
+})
+
+test('a photo can be added to a stored entry', async ({ page }) => {
+  const [{ id }] = await listStoredEntries()
+  await page.goto(`/entries/${id}/edit`)
+
+  await attachPhoto(page)
+  await pressButton(page, 'Next')
+  await pressButton(page, 'Save changes')
+
+  await expect.poll(listStoredEntries).toMatchObject([{ photoKeys: [expect.any(String)] }])
 })
 
 test('an entry whose response was lost is stored once', async ({ page }) => {

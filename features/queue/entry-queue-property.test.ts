@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises'
 import { onlineManager } from '@tanstack/react-query'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { openSqlJsDatabase } from '@/dev/stand-ins/sql-js-database'
 import { migrateLocalDatabase } from '@/lib/storage/local-database'
 import { buildNewEntry, buildUser } from '@/test/fixtures'
