@@ -29,7 +29,7 @@ export function toEntryAuditState(entry: EntryAuditState): object {
   return Object.fromEntries(AUDITED_FIELDS.map((field) => [field, entry[field]]))
 }
 
-const auditStateSql = sql`jsonb_build_object(${sql.join(
+export const entryAuditStateSql = sql`jsonb_build_object(${sql.join(
   AUDITED_FIELDS.map((field) => sql`${sql.raw(`'${field}'`)}, ${entries[field]}`),
   sql`, `,
 )})`
@@ -45,7 +45,7 @@ export async function appendEntryAuditEvents(
   await transaction.execute(sql`
     insert into ${auditEvents}
       (company_id, actor_id, subject_type, subject_id, action, ${stateColumn}, is_bulk)
-    select ${entries.companyId}, ${actor.userId}, 'entry', ${entries.id}, ${action}, ${auditStateSql},
+    select ${entries.companyId}, ${actor.userId}, 'entry', ${entries.id}, ${action}, ${entryAuditStateSql},
       exists (select from ${entries} where ${entryCondition} offset 1)
     from ${entries} where ${entryCondition} order by ${entries.sequence}`)
 }
