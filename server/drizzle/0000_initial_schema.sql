@@ -99,7 +99,8 @@ CREATE TABLE "no_activity_marks" (
 CREATE TABLE "stale_series" (
 	"period_id" uuid NOT NULL,
 	"facility_id" uuid NOT NULL,
-	"category" "category" NOT NULL
+	"category" "category" NOT NULL,
+	"month" smallint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_entries" (
@@ -316,6 +317,21 @@ CREATE TABLE "facility_totals" (
 	CONSTRAINT "facility_totals_period_id_facility_id_scope_pk" PRIMARY KEY("period_id","facility_id","scope")
 );
 --> statement-breakpoint
+CREATE TABLE "factor_month_totals" (
+	"period_id" uuid NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"category" "category" NOT NULL,
+	"year" smallint NOT NULL,
+	"month" smallint NOT NULL,
+	"factor_id" text NOT NULL,
+	"entry_count" integer NOT NULL,
+	"co2e_kg" numeric NOT NULL,
+	"quantity" numeric NOT NULL,
+	"min_quantity" numeric NOT NULL,
+	"max_quantity" numeric NOT NULL,
+	CONSTRAINT "factor_month_totals_pk" PRIMARY KEY("period_id","facility_id","category","month","factor_id")
+);
+--> statement-breakpoint
 CREATE TABLE "month_totals" (
 	"period_id" uuid NOT NULL,
 	"month" smallint NOT NULL,
@@ -369,10 +385,11 @@ CREATE INDEX "token_pairs_session_id_index" ON "token_pairs" USING btree ("sessi
 CREATE INDEX "token_pairs_user_id_index" ON "token_pairs" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "findings_period_id_facility_id_category_index" ON "findings" USING btree ("period_id","facility_id","category");--> statement-breakpoint
 CREATE INDEX "stale_series_period_id_index" ON "stale_series" USING btree ("period_id");--> statement-breakpoint
-CREATE INDEX "entries_period_id_year_month_sequence_index" ON "entries" USING btree ("period_id","year","month","sequence");--> statement-breakpoint
-CREATE INDEX "entries_period_id_co2e_kg_sequence_index" ON "entries" USING btree ("period_id","co2e_kg","sequence");--> statement-breakpoint
-CREATE INDEX "entries_period_id_sequence_index" ON "entries" USING btree ("period_id","sequence");--> statement-breakpoint
-CREATE INDEX "entries_facility_id_period_id_category_index" ON "entries" USING btree ("facility_id","period_id","category");--> statement-breakpoint
+CREATE INDEX "entries_company_id_sequence_index" ON "entries" USING btree ("company_id","sequence");--> statement-breakpoint
+CREATE INDEX "entries_period_id_month_category_sequence_index" ON "entries" USING btree ("period_id","month","category","sequence");--> statement-breakpoint
+CREATE INDEX "entries_period_id_month_category_co2e_kg_sequence_index" ON "entries" USING btree ("period_id","month","category","co2e_kg","sequence");--> statement-breakpoint
+CREATE INDEX "entries_facility_sequence_index" ON "entries" USING btree ("facility_id","period_id","category","month","sequence");--> statement-breakpoint
+CREATE INDEX "entries_facility_co2e_kg_index" ON "entries" USING btree ("facility_id","period_id","category","month","co2e_kg","sequence");--> statement-breakpoint
 CREATE INDEX "entries_import_id_index" ON "entries" USING btree ("import_id") WHERE import_id is not null;--> statement-breakpoint
 CREATE INDEX "entries_source_entry_id_index" ON "entries" USING btree ("source_entry_id") WHERE source_entry_id is not null;--> statement-breakpoint
 CREATE INDEX "facilities_company_id_index" ON "facilities" USING btree ("company_id");--> statement-breakpoint
@@ -386,4 +403,5 @@ CREATE INDEX "photos_last_used_at_index" ON "photos" USING btree ("last_used_at"
 CREATE UNIQUE INDEX "reports_one_current_per_period" ON "reports" USING btree ("period_id") WHERE status in ('draft', 'submitted', 'approved');--> statement-breakpoint
 CREATE INDEX "facility_month_totals_period_id_index" ON "facility_month_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
 CREATE INDEX "facility_totals_period_id_index" ON "facility_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
+CREATE INDEX "factor_month_totals_period_id_index" ON "factor_month_totals" USING btree ("period_id") WHERE entry_count = 0;--> statement-breakpoint
 CREATE INDEX "month_totals_period_id_index" ON "month_totals" USING btree ("period_id") WHERE entry_count = 0;

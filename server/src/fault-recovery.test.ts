@@ -51,8 +51,10 @@ async function startServerProcess() {
 
 /** Returns the rows of every table that the writes below change. */
 async function dumpCompanyData() {
-  const tables = `audit_events deleted_entries entries facility_month_totals facility_totals imports
-    month_totals periods report_snapshots reports staged_entries`.split(/\s+/)
+  const tables = `audit_events deleted_entries entries facility_month_totals facility_totals
+    factor_month_totals imports month_totals periods report_snapshots reports staged_entries`.split(
+    /\s+/,
+  )
   const selections = tables.map((table) => `select ${table}::text as row from ${table}`)
   return queryRows(server, `${selections.join(' union all ')} order by row`)
 }

@@ -2,11 +2,29 @@ import { randomUUID } from 'node:crypto'
 import pg from 'pg'
 import { expect, onTestFinished, vi } from 'vitest'
 
-const ROLLUP_KEYS = {
-  facility_month_totals: 'period_id, facility_id, month, scope, category',
-  month_totals: 'period_id, month, scope, category',
-  facility_totals: 'period_id, facility_id, scope',
+const TOTALS = {
+  entry_count: 'count(*)',
+  co2e_kg: 'sum(co2e_kg)',
+  market_co2e_kg: 'sum(market_co2e_kg)',
+  estimated_co2e_kg: 'coalesce(sum(co2e_kg) filter (where is_estimated), 0)',
 }
+const FACTOR_TOTALS = {
+  entry_count: 'count(*)',
+  co2e_kg: 'sum(co2e_kg)',
+  quantity: 'sum(converted_quantity)',
+  min_quantity: 'min(converted_quantity)',
+  max_quantity: 'max(converted_quantity)',
+}
+const ROLLUPS = [
+  ['facility_month_totals', 'period_id, facility_id, month, scope, category', TOTALS],
+  ['month_totals', 'period_id, month, scope, category', TOTALS],
+  ['facility_totals', 'period_id, facility_id, scope', TOTALS],
+  [
+    'factor_month_totals',
+    'period_id, facility_id, category, year, month, factor_id',
+    FACTOR_TOTALS,
+  ],
+]
 
 export async function queryRows(server, statement, parameters) {
   return (await server.database.$client.query(statement, parameters)).rows
@@ -15,10 +33,9 @@ export async function queryRows(server, statement, parameters) {
 /** Returns the rows in which a rollup table and a plain GROUP BY over the entries differ. */
 export async function listRollupDifferences(server) {
   const differences = await Promise.all(
-    Object.entries(ROLLUP_KEYS).map(([table, keys]) => {
-      const stored = `select ${keys}, entry_count, co2e_kg, market_co2e_kg, estimated_co2e_kg from ${table}`
-      const grouped = `select ${keys}, count(*), sum(co2e_kg), sum(market_co2e_kg),
-        coalesce(sum(co2e_kg) filter (where is_estimated), 0) from entries group by ${keys}`
+    ROLLUPS.map(([table, keys, measures]) => {
+      const stored = `select ${keys}, ${Object.keys(measures)} from ${table}`
+      const grouped = `select ${keys}, ${Object.values(measures)} from entries group by ${keys}`
       return queryRows(
         server,
         `(${stored} except ${grouped}) union all (${grouped} except ${stored})`,

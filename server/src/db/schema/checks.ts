@@ -64,8 +64,11 @@ export const findings = pgTable(
 
 /**
  * A queue with no unique key: each write appends its own row, which a concurrent recomputation
- * cannot see and therefore cannot consume before that write commits.
+ * cannot see and therefore cannot consume before that write commits. Duplicates are looked for
+ * again in `month` only.
  */
-export const staleSeries = pgTable('stale_series', seriesColumns(), (table) => [
-  index().on(table.periodId),
-])
+export const staleSeries = pgTable(
+  'stale_series',
+  { ...seriesColumns(), month: smallint().notNull() },
+  (table) => [index().on(table.periodId)],
+)

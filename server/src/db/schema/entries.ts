@@ -69,10 +69,25 @@ export const entries = pgTable(
     updatedAt: instant().notNull().defaultNow(),
   },
   (table) => [
-    index().on(table.periodId, table.year, table.month, table.sequence),
-    index().on(table.periodId, table.co2eKg, table.sequence),
-    index().on(table.periodId, table.sequence),
-    index().on(table.facilityId, table.periodId, table.category),
+    index().on(table.companyId, table.sequence),
+    // The entry list reads each month and category from one of these four, by filter and sort order.
+    index().on(table.periodId, table.month, table.category, table.sequence),
+    index().on(table.periodId, table.month, table.category, table.co2eKg, table.sequence),
+    index('entries_facility_sequence_index').on(
+      table.facilityId,
+      table.periodId,
+      table.category,
+      table.month,
+      table.sequence,
+    ),
+    index('entries_facility_co2e_kg_index').on(
+      table.facilityId,
+      table.periodId,
+      table.category,
+      table.month,
+      table.co2eKg,
+      table.sequence,
+    ),
     index()
       .on(table.importId)
       .where(sql`import_id is not null`),

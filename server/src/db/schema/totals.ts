@@ -1,6 +1,6 @@
 import type { Scope } from '@scopebook/emissions'
 import { sql } from 'drizzle-orm'
-import { index, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core'
 import { decimal } from './columns'
 import { category } from './factors'
 
@@ -54,6 +54,31 @@ export const facilityTotals = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.periodId, table.facilityId, table.scope] }),
+    index().on(table.periodId).where(isEmpty),
+  ],
+)
+
+/** What the data checks and the report's lines read. Quantities are in the factor's unit. */
+export const factorMonthTotals = pgTable(
+  'factor_month_totals',
+  {
+    periodId: uuid().notNull(),
+    facilityId: uuid().notNull(),
+    category: category().notNull(),
+    year: smallint().notNull(),
+    month: smallint().notNull(),
+    factorId: text().notNull(),
+    entryCount: integer().notNull(),
+    co2eKg: decimal().notNull(),
+    quantity: decimal().notNull(),
+    minQuantity: decimal().notNull(),
+    maxQuantity: decimal().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'factor_month_totals_pk',
+      columns: [table.periodId, table.facilityId, table.category, table.month, table.factorId],
+    }),
     index().on(table.periodId).where(isEmpty),
   ],
 )

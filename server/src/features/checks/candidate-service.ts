@@ -63,6 +63,8 @@ export async function checkCandidate(
       eq(entries.factorId, factorId),
       eq(entries.month, month),
       eq(entries.quantity, quantity),
+      // Implied by the factor and the quantity, and the next column of the index.
+      eq(entries.co2eKg, co2eKg),
       eq(entries.unit, unit),
       id ? ne(entries.id, id) : undefined,
     ),

@@ -145,6 +145,22 @@ describe('duplicates', () => {
     expect(await listFindings()).toEqual([])
   })
 
+  it('keeps reporting one month after a write to another', async () => {
+    await createSeries([12, 12])
+    await listFindings()
+    await createSeries([1, 1])
+
+    expect(await listFindingMonths('duplicate')).toEqual([1, 12])
+  })
+
+  it('stops reporting after one of two moves to another month', async () => {
+    const [entry] = await createSeries([12, 12])
+    await listFindings()
+    await company.admin.mutate('entry.update', { ...entry, month: 1 })
+
+    expect(await listFindingMonths('duplicate')).toEqual([])
+  })
+
   it('stops reporting after one of two is deleted', async () => {
     const [entry] = await createSeries([3, 3])
     await listFindings()
@@ -229,6 +245,16 @@ describe('a candidate entry', () => {
     await company.createEntry()
 
     expect((await inspectEntry()).duplicateCount).toBe(1)
+  })
+
+  it('is added to the other entries of the month of the entry that it replaces', async () => {
+    await createSeries([1, 2, 3, 4])
+    const { id } = await company.createEntry({ month: 4, quantity: 50 })
+
+    expect((await inspectEntry({ id, month: 4, quantity: 3500 })).unusualAmount).toMatchObject({
+      amount: 4500,
+      usualAmount: 1000,
+    })
   })
 
   it('is not compared with the entry that it replaces', async () => {

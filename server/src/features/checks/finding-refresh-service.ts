@@ -13,11 +13,13 @@ import { FINDING_KINDS, findings, staleSeries, type PeriodRow } from '../../db/s
 import { getPeriodRow } from '../periods/period-access-service'
 import type { FindingDetails, FindingFilter } from './check-schemas'
 import {
+  buildChangedMonths,
   buildSeriesCondition,
   listComparedPeriodIds,
   listDuplicateGroups,
   listFactorUsages,
   listNoActivityMarks,
+  type ChangedSeries,
   type DuplicateGroup,
   type SeriesKey,
 } from './series-service'
@@ -80,7 +82,7 @@ function listMissingFindings(
 async function recomputeSeries(
   transaction: Transaction,
   period: PeriodRow,
-  keys: SeriesKey[],
+  keys: ChangedSeries[],
 ): Promise<void> {
   const periodIds = await listComparedPeriodIds(transaction, period)
   const usages = await listFactorUsages(transaction, periodIds, keys)
@@ -100,9 +102,13 @@ async function recomputeSeries(
   })
   const rows = [...seriesFindings, ...duplicates.map(toDuplicateFinding)].map(toFindingRow)
 
+  const isRecomputed = sql`(kind <> 'duplicate'
+    or (facility_id, category, month_ordinal % 12 + 1) in (select * from ${buildChangedMonths(keys)}))`
   await transaction
     .delete(findings)
-    .where(and(eq(findings.periodId, period.id), buildSeriesCondition(findings, keys)))
+    .where(
+      and(eq(findings.periodId, period.id), buildSeriesCondition(findings, keys), isRecomputed),
+    )
   await transaction.execute(sql`
     insert into ${findings}
       (period_id, id, facility_id, category, kind, month_ordinal, factor_id, details)
@@ -130,8 +136,13 @@ async function recomputeStaleSeries(
       .as(transaction.delete(staleSeries).where(isQueued).returning())
     const keys = await transaction
       .with(dequeued)
-      .selectDistinct({ facilityId: dequeued.facilityId, category: dequeued.category })
+      .select({
+        facilityId: dequeued.facilityId,
+        category: dequeued.category,
+        months: sql<number[]>`array_agg(distinct ${dequeued.month})`,
+      })
       .from(dequeued)
+      .groupBy(dequeued.facilityId, dequeued.category)
       .orderBy(dequeued.facilityId)
 
     // Read after dequeuing, so that the dates are at least as new as the dequeued changes.

@@ -1,13 +1,26 @@
 import type { Category, FactorUsage, Unit, YearMonth } from '@scopebook/emissions'
-import { and, count, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Queryable } from '../../db/client'
-import { entries, factors, noActivityMarks, periods, type PeriodRow } from '../../db/schema'
-import { sumColumn } from '../totals/totals-service'
+import {
+  entries,
+  factorMonthTotals,
+  factors,
+  noActivityMarks,
+  periods,
+  type PeriodRow,
+} from '../../db/schema'
+
+/** `execute` takes no interface as its row type. */
+type Row<Fields> = Pick<Fields, keyof Fields>
 
 export interface SeriesKey {
   facilityId: string
   category: Category
+}
+
+export interface ChangedSeries extends SeriesKey {
+  months: number[]
 }
 
 export interface DuplicateGroup extends SeriesKey, YearMonth {
@@ -30,6 +43,14 @@ export function buildSeriesCondition(
       select * from unnest(${facilityIds}::uuid[], ${categories}::category[]))`
 }
 
+/** The table `changed (facility_id, category, month)`, with one row for each changed month. */
+export function buildChangedMonths(series: ChangedSeries[]): SQL {
+  const rows = series.flatMap(({ months, ...key }) => months.map((month) => ({ ...key, month })))
+  const toArray = (field: keyof (typeof rows)[number]) => sql.param(rows.map((row) => row[field]))
+  return sql`unnest(${toArray('facilityId')}::uuid[], ${toArray('category')}::category[],
+    ${toArray('month')}::smallint[]) as changed (facility_id, category, month)`
+}
+
 /** Returns the ids of the period and of the year before it, whose months count as usual. */
 export async function listComparedPeriodIds(
   database: Queryable,
@@ -42,62 +63,55 @@ export async function listComparedPeriodIds(
   return rows.map(({ id }) => id)
 }
 
-export function listFactorUsages(
+/** The rollup as if entry `id` did not exist: its row is replaced by that row's other entries. */
+function buildRollupWithoutEntry(id: string): SQL {
+  const keys = sql`period_id, facility_id, category, year, month, factor_id`
+  const isSameRow = sql`(${keys}) = (select ${keys} from ${entries} where id = ${id})`
+  return sql`(
+    select ${keys}, co2e_kg, quantity, min_quantity, max_quantity
+    from ${factorMonthTotals} where (${isSameRow}) is not true
+    union all
+    select ${keys}, co2e_kg, converted_quantity, converted_quantity, converted_quantity
+    from ${entries} where ${isSameRow} and id <> ${id}
+  ) as ${factorMonthTotals}`
+}
+
+export async function listFactorUsages(
   database: Queryable,
   periodIds: string[],
   keys: SeriesKey[],
   excludedEntryId?: string,
 ): Promise<(SeriesKey & FactorUsage)[]> {
-  const groupColumns = {
-    facilityId: entries.facilityId,
-    category: entries.category,
-    year: entries.year,
-    month: entries.month,
-    factorSeriesId: factors.seriesId,
-    unit: factors.activityUnit,
-  }
-  return database
-    .select({
-      ...groupColumns,
-      factorId: sql<string>`max(${entries.factorId})`,
-      quantity: sumColumn(entries.convertedQuantity),
-      minQuantity: sql`min(${entries.convertedQuantity})`.mapWith(Number),
-      maxQuantity: sql`max(${entries.convertedQuantity})`.mapWith(Number),
-      co2eKg: sumColumn(entries.co2eKg),
-    })
-    .from(entries)
-    .innerJoin(factors, eq(factors.id, entries.factorId))
-    .where(
-      and(
-        inArray(entries.periodId, periodIds),
-        buildSeriesCondition(entries, keys),
-        excludedEntryId ? ne(entries.id, excludedEntryId) : undefined,
-      ),
-    )
-    .groupBy(...Object.values(groupColumns))
+  const rollup = factorMonthTotals
+  const { rows } = await database.execute<Row<SeriesKey & FactorUsage>>(sql`
+    select facility_id as "facilityId", ${rollup.category}, ${rollup.year}, month,
+      series_id as "factorSeriesId", activity_unit as unit, max(factor_id) as "factorId",
+      sum(quantity)::float8 as quantity, sum(co2e_kg)::float8 as "co2eKg",
+      min(min_quantity)::float8 as "minQuantity", max(max_quantity)::float8 as "maxQuantity"
+    from ${excludedEntryId ? buildRollupWithoutEntry(excludedEntryId) : rollup}
+    join ${factors} on ${factors.id} = factor_id
+    where ${inArray(rollup.periodId, periodIds)} and ${buildSeriesCondition(rollup, keys)}
+    group by 1, 2, 3, 4, 5, 6`)
+  return rows
 }
 
 /** Entries that each have a note of their own, such as a receipt number, are not duplicates. */
-export function listDuplicateGroups(
+export async function listDuplicateGroups(
   database: Queryable,
   periodId: string,
-  keys: SeriesKey[],
+  series: ChangedSeries[],
 ): Promise<DuplicateGroup[]> {
-  const groupColumns = {
-    facilityId: entries.facilityId,
-    category: entries.category,
-    year: entries.year,
-    month: entries.month,
-    quantity: entries.quantity,
-    unit: entries.unit,
-    factorId: entries.factorId,
-  }
-  return database
-    .select({ ...groupColumns, entryCount: count() })
-    .from(entries)
-    .where(and(eq(entries.periodId, periodId), buildSeriesCondition(entries, keys)))
-    .groupBy(...Object.values(groupColumns))
-    .having(sql`count(*) > greatest(count(distinct nullif(${entries.note}, '')), 1)`)
+  const { rows } = await database.execute<Row<DuplicateGroup>>(sql`
+    select changed.facility_id as "facilityId", changed.category, changed.month, duplicate.*
+    from ${buildChangedMonths(series)} cross join lateral (
+      select quantity::float8, unit, factor_id as "factorId", year, count(*)::int as "entryCount"
+      from ${entries}
+      where (facility_id, period_id, category, month)
+        = (changed.facility_id, ${periodId}, changed.category, changed.month)
+      group by ${entries.quantity}, unit, factor_id, year
+      having count(*) > greatest(count(distinct nullif(note, '')), 1)
+    ) as duplicate`)
+  return rows
 }
 
 export function listNoActivityMarks(

@@ -60,6 +60,14 @@ describe('in a period from April to March', async () => {
     expect(await listQuantities({ periodId, sortOrder: 'asc' })).toEqual([2, 4, 3, 1])
   })
 
+  it('fills a page from several months and categories', async () => {
+    expect(await listQuantities({ periodId, limit: 3 })).toEqual([1, 3, 4, 2])
+  })
+
+  it('merges months and categories in the order of creation', async () => {
+    expect(await listQuantities({ periodId, sortBy: 'createdAt', limit: 3 })).toEqual([4, 3, 2, 1])
+  })
+
   it.each([
     ['asc', [2, 3, 4, 1]],
     ['desc', [1, 4, 3, 2]],

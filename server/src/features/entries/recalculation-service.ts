@@ -68,7 +68,13 @@ export async function recalculateEntries(
     const batch = await transaction
       .select()
       .from(entries)
-      .where(and(eq(entries.periodId, period.id), gt(entries.sequence, lastSequence)))
+      .where(
+        and(
+          eq(entries.companyId, period.companyId),
+          eq(entries.periodId, period.id),
+          gt(entries.sequence, lastSequence),
+        ),
+      )
       .orderBy(entries.sequence)
       .limit(BATCH_SIZE)
     const lastEntry = batch.at(-1)

@@ -1,27 +1,15 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray } from 'drizzle-orm'
 import type { Queryable } from '../../db/client'
-import { entries, facilities, factors, periods } from '../../db/schema'
+import { entries, facilities, factors } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import type { RecentEntry } from './entry-schemas'
 
-// These bounds make the cost independent of the company's number of entries.
-const SCANNED_PERIOD_COUNT = 2
+// This bound makes the cost independent of the company's number of entries.
 const SCANNED_ENTRY_COUNT = 2000
 const RECENT_ENTRY_COUNT = 200
 
 /** Returns the latest entry of each facility and factor pair, latest first. */
 export function listRecentEntries(database: Queryable, actor: Actor): Promise<RecentEntry[]> {
-  const lastSequence = database
-    .select({ sequence: sql`max(${entries.sequence})` })
-    .from(entries)
-    .where(eq(entries.periodId, periods.id))
-  const activePeriods = database
-    .select({ id: periods.id })
-    .from(periods)
-    .where(eq(periods.companyId, actor.companyId))
-    .orderBy(sql`${lastSequence} desc nulls last`)
-    .limit(SCANNED_PERIOD_COUNT)
-    .as('active_periods')
   const scanned = database
     .select({
       entryId: entries.id,
@@ -30,7 +18,7 @@ export function listRecentEntries(database: Queryable, actor: Actor): Promise<Re
       factorId: entries.factorId,
     })
     .from(entries)
-    .where(eq(entries.periodId, activePeriods.id))
+    .where(eq(entries.companyId, actor.companyId))
     .orderBy(desc(entries.sequence))
     .limit(SCANNED_ENTRY_COUNT)
     .as('scanned')
@@ -39,8 +27,7 @@ export function listRecentEntries(database: Queryable, actor: Actor): Promise<Re
       entryId: scanned.entryId,
       sequence: scanned.sequence,
     })
-    .from(activePeriods)
-    .crossJoinLateral(scanned)
+    .from(scanned)
     .orderBy(scanned.facilityId, scanned.factorId, desc(scanned.sequence))
     .as('latest_of_pairs')
   const recentIds = database

@@ -1,7 +1,8 @@
+import { listPeriodMonths } from '@scopebook/emissions'
 import { sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Transaction } from '../../db/client'
-import { entries, facilities, users } from '../../db/schema'
+import { entries, facilities, users, type PeriodRow } from '../../db/schema'
 import type { ExportedEntry } from './export-columns'
 
 const BATCH_SIZE = 500
@@ -34,10 +35,10 @@ const FIELDS: Record<keyof ExportedEntry, PgColumn | SQL> = {
   updatedAt: toUtcTime(entries.updatedAt),
 }
 
-/** Reads the period's entries in month order through a cursor, which the transaction's end closes. */
-export async function* readEntryBatches(
+async function* readMonthBatches(
   snapshot: Transaction,
   periodId: string,
+  month: number,
 ): AsyncGenerator<ExportedEntry[], void> {
   const fields = Object.entries(FIELDS).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
@@ -48,14 +49,24 @@ export async function* readEntryBatches(
     from ${entries}
     join ${facilities} on ${facilities.id} = ${entries.facilityId}
     join ${users} on ${users.id} = ${entries.createdBy}
-    where ${entries.periodId} = ${periodId}
-    order by ${entries.year}, ${entries.month}, ${entries.sequence}`)
+    where ${entries.periodId} = ${periodId} and ${entries.month} = ${month}
+    order by ${entries.sequence}`)
 
   for (;;) {
     const { rows } = await snapshot.execute<ExportedEntry>(
       sql.raw(`fetch ${BATCH_SIZE} from exported_entries`),
     )
-    if (rows.length === 0) return
+    if (rows.length === 0) break
     yield rows
   }
+  await snapshot.execute(sql`close exported_entries`)
+}
+
+/** Reads through one cursor a month, so that PostgreSQL never sorts the whole period at once. */
+export async function* readEntryBatches(
+  snapshot: Transaction,
+  period: PeriodRow,
+): AsyncGenerator<ExportedEntry[], void> {
+  for (const { month } of listPeriodMonths(period))
+    yield* readMonthBatches(snapshot, period.id, month)
 }

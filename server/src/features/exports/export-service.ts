@@ -29,7 +29,7 @@ async function* generateRowBatches(
   const gwpSet = await getGwpSet(snapshot, period.gwpSetId)
   const factorsById = new Map<string, EmissionFactor>()
 
-  for await (const batch of readEntryBatches(snapshot, period.id)) {
+  for await (const batch of readEntryBatches(snapshot, period)) {
     const rows: OutputCell[][] = []
     for (const entry of batch) {
       const factor =

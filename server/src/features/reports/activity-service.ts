@@ -1,22 +1,26 @@
 import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import type { Queryable } from '../../db/client'
-import { entries, facilities, factors } from '../../db/schema'
+import { entries, facilities, factorMonthTotals, factors } from '../../db/schema'
 import { requireFound } from '../../lib/domain-error'
 import { sumColumn } from '../totals/totals-service'
 import type { FactorUsage } from './factor-results'
 import type { ActivityLine, Scope2Line } from './report-snapshot'
 
 const measures = {
-  quantity: sumColumn(entries.convertedQuantity),
-  co2eKg: sumColumn(entries.co2eKg),
+  quantity: sumColumn(factorMonthTotals.quantity),
+  co2eKg: sumColumn(factorMonthTotals.co2eKg),
 }
 
 export function listActivityLines(database: Queryable, periodId: string): Promise<ActivityLine[]> {
   return database
-    .select({ facilityId: entries.facilityId, factorId: entries.factorId, ...measures })
-    .from(entries)
-    .where(eq(entries.periodId, periodId))
-    .groupBy(entries.facilityId, entries.factorId)
+    .select({
+      facilityId: factorMonthTotals.facilityId,
+      factorId: factorMonthTotals.factorId,
+      ...measures,
+    })
+    .from(factorMonthTotals)
+    .where(eq(factorMonthTotals.periodId, periodId))
+    .groupBy(factorMonthTotals.facilityId, factorMonthTotals.factorId)
 }
 
 /** Largest first. */
@@ -26,15 +30,15 @@ export async function listFactorUsages(
 ): Promise<FactorUsage[]> {
   const byCountry = database
     .select({
-      factorId: entries.factorId,
+      factorId: factorMonthTotals.factorId,
       country: facilities.country,
       quantity: measures.quantity.as('quantity'),
       co2eKg: measures.co2eKg.as('co2e_kg'),
     })
-    .from(entries)
-    .innerJoin(facilities, eq(facilities.id, entries.facilityId))
-    .where(eq(entries.periodId, periodId))
-    .groupBy(entries.factorId, facilities.country)
+    .from(factorMonthTotals)
+    .innerJoin(facilities, eq(facilities.id, factorMonthTotals.facilityId))
+    .where(eq(factorMonthTotals.periodId, periodId))
+    .groupBy(factorMonthTotals.factorId, facilities.country)
     .as('by_country')
   const totalCo2eKg = sql`sum(${byCountry.co2eKg})`.mapWith(Number)
   const sums = await database

@@ -50,11 +50,27 @@ export function sumColumn(column: PgColumn, condition: SQL = sql`true`): SQL<num
   return sql`coalesce(sum(${column}) filter (where ${condition}), 0)`.mapWith(Number)
 }
 
+/** Returns the smallest rollup that can answer the filter, and the condition for its rows. */
+export function selectRollup({ periodId, facilityId, scope, category, month }: TotalsFilter): {
+  rollup: typeof facilityMonthTotals | typeof monthTotals
+  condition: SQL | undefined
+} {
+  const rollup = facilityId ? facilityMonthTotals : monthTotals
+  const condition = and(
+    eq(rollup.periodId, periodId),
+    facilityId ? eq(facilityMonthTotals.facilityId, facilityId) : undefined,
+    scope ? eq(rollup.scope, scope) : undefined,
+    category ? eq(rollup.category, category) : undefined,
+    month ? eq(rollup.month, month) : undefined,
+  )
+  return { rollup, condition }
+}
+
 export async function getPeriodTotals(
   database: Queryable,
-  { periodId, facilityId, scope, category, month }: TotalsFilter,
+  filter: TotalsFilter,
 ): Promise<PeriodTotals> {
-  const rollup = facilityId ? facilityMonthTotals : monthTotals
+  const { rollup, condition } = selectRollup(filter)
   const rows = await database
     .select({
       month: sql<number | null>`${rollup.month}`,
@@ -68,15 +84,7 @@ export async function getPeriodTotals(
       },
     })
     .from(rollup)
-    .where(
-      and(
-        eq(rollup.periodId, periodId),
-        facilityId ? eq(facilityMonthTotals.facilityId, facilityId) : undefined,
-        scope ? eq(rollup.scope, scope) : undefined,
-        category ? eq(rollup.category, category) : undefined,
-        month ? eq(rollup.month, month) : undefined,
-      ),
-    )
+    .where(condition)
     .groupBy(sql`grouping sets ((), ${rollup.month}, ${rollup.scope}, ${rollup.category})`)
 
   const result: PeriodTotals = {
