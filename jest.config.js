@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'gifted-charts-core',
-  '@shopify/flash-list',
   '@tanstack/(react-table|table-core|react-store|store)',
 ]
 

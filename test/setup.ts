@@ -7,17 +7,6 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
 
-// FlashList mounts the rows that fit its measured size, and jest has no layout.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screenLayout = { x: 0, y: 0, width: 390, height: 844 }
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => screenLayout,
-    measureFirstChildLayout: () => screenLayout,
-    measureItemLayout: () => ({ ...screenLayout, height: 64 }),
-  }
-})
-
 configure({ asyncUtilTimeout: 15_000 })
 
 // The charts and the query cache leave timeouts pending, which would fire after the test has ended.

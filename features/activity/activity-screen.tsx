@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { IconTile } from '@/components/data/icon-tile'
 import { OfflineBanner } from '@/components/data/offline-banner'
@@ -74,7 +73,7 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
       <View className="px-4 pt-1">
         <OfflineBanner query={query} />
       </View>
-      <FlashList
+      <FlatList
         data={events}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => (
@@ -89,7 +88,6 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
           </RowGroupItem>
         )}
         contentContainerStyle={PAGE_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<QueryRefreshControl />}
         onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { OfflineBanner, OfflineWriteNotice } from '@/components/data/offline-banner'
 import { QueryContent, Skeleton } from '@/components/data/query-content'
@@ -57,7 +56,7 @@ export function FindingList({
           />
         )}
         <RowGroupItem isFirst={isFirst} isLast={findings[index + 1]?.details.kind !== itemKind}>
-          <FindingRow key={item.id} finding={item} period={period} showsFacility={!facilityId} />
+          <FindingRow finding={item} period={period} showsFacility={!facilityId} />
         </RowGroupItem>
       </View>
     )
@@ -98,11 +97,9 @@ export function FindingList({
     )
 
   return (
-    <FlashList
+    <FlatList
       data={findings}
-      extraData={counts}
       keyExtractor={({ id }) => id}
-      getItemType={({ details }) => details.kind}
       renderItem={renderFinding}
       contentContainerStyle={PAGE_STYLE}
       refreshControl={<QueryRefreshControl />}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 import { createQueueTable } from '@/features/queue/queue-table'
 import { getOwnerKey } from '@/lib/storage/owner-slot'
 import { refuseWith } from '@/test/fake-api'
@@ -42,6 +42,8 @@ describe('list', () => {
         ? buildPage(buildEntries(1, 2))
         : buildPage(buildEntries(2), { nextCursor: 'after-1' }),
     )
+    await screen.findByText('Fuel 0')
+    await fireEventAsync(screen.getByTestId('entry-list'), 'endReached')
     expect(await screen.findByText('Fuel 2')).toBeOnTheScreen()
   })
 

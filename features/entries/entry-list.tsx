@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator, FlatList, View } from 'react-native'
 import { LIST_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
 import { SectionLabel } from '@/components/layout/section'
 import { RowGroupItem } from '@/components/ui/card'
@@ -16,6 +15,9 @@ import { SwipeRow, type SwipeAction } from './swipe-row'
 import { useDeleteEntry } from './use-delete-entry'
 import { useEntryPermissions } from './use-entry-permissions'
 import type { EntriesQuery } from './use-entry-table'
+
+/** Each row has a gesture handler, so the default of 21 screens would mount too many. */
+const MOUNTED_SCREEN_COUNT = 5
 
 function NextPageStatus({ query }: { query: EntriesQuery }) {
   const colors = useColors()
@@ -109,18 +111,17 @@ export function EntryList({
   }
 
   return (
-    <FlashList
+    <FlatList
       testID="entry-list"
       data={buildListItems(entries, isSortedByMonth ? query.data?.monthTotals : undefined)}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_STYLE}
       refreshControl={<QueryRefreshControl />}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<NextPageStatus query={query} />}
+      windowSize={MOUNTED_SCREEN_COUNT}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1.5}
       onScrollBeginDrag={() => setSwipedId(undefined)}

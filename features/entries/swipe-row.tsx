@@ -15,7 +15,7 @@ export interface SwipeAction {
 interface SwipeRowProps extends PropsWithChildren {
   actions: SwipeAction[]
   isDisabled: boolean
-  /** The list owns this state, so that one row is open at a time and a recycled row closes. */
+  /** The list owns this state, so that one row is open at a time. */
   isOpen: boolean
   onOpenChange: (isOpen: boolean) => void
 }

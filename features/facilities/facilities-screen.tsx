@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { FacilityTile } from '@/components/data/icon-tile'
 import { ListRow } from '@/components/data/list-row'
@@ -161,12 +160,11 @@ export function FacilitiesScreen(): ReactElement {
         )}
       </View>
       {/* A new key returns the list to its top. */}
-      <FlashList
+      <FlatList
         key={JSON.stringify([sorting, searchQuery])}
         data={buildListItems(facilities)}
         renderItem={({ item }) => <FacilityRow {...item} />}
         keyExtractor={({ facility }) => facility.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={LIST_STYLE}

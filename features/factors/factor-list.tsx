@@ -25,7 +25,6 @@ interface FactorListProps extends Pick<
   renderMatch: (match: FactorMatch) => ReactElement
 }
 
-/** Not a FlashList: version 2.0 throws if a row reports its layout after the data has shrunk. */
 export function FactorList({
   searchKey,
   renderMatch,

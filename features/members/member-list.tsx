@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState, type PropsWithChildren, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { EmptyState } from '@/components/data/empty-state'
 import { IconTile } from '@/components/data/icon-tile'
@@ -44,12 +43,11 @@ export function MemberList({ members, onSelect, children }: MemberListProps): Re
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-      <FlashList
+      <FlatList
         data={matches}
         keyExtractor={({ userId }) => userId}
         contentContainerStyle={PAGE_STYLE}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<QueryRefreshControl />}
         ListHeaderComponent={
           <View className="gap-4">
