@@ -27,6 +27,7 @@ function createAppProject(platform, testPattern) {
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/compile-native-css.js',
   projects: [
     {
       displayName: 'emissions',

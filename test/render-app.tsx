@@ -4,6 +4,7 @@ import { AdaptersContext } from '@/lib/device/adapters'
 import { DEFAULT_HANDLERS } from './default-handlers'
 import { createFakeApi, type Handlers } from './fake-api'
 import { buildUser } from './fixtures'
+import './native-styles'
 import { createTestDevice } from './test-device'
 
 async function mountApp(adapters, url) {
