@@ -17,7 +17,13 @@ function createAppProject(platform, testPattern) {
     roots: ['app', 'components', 'features', 'lib'].map((directory) => `<rootDir>/${directory}`),
     testMatch: [testPattern],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/empty-module.ts', '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/empty-module.ts',
+      '^@/(.*)$': '<rootDir>/$1',
+      // Metro uses this source too. In the CommonJS build the worklets plugin misses the gestures.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

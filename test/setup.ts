@@ -1,11 +1,14 @@
-import { onlineManager } from '@tanstack/react-query'
-import { cleanupAsync, configure } from '@testing-library/react-native'
+import { notifyManager, onlineManager } from '@tanstack/react-query'
+import { act, cleanupAsync, configure } from '@testing-library/react-native'
 import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
+
+// A response may arrive between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify))
 
 configure({ asyncUtilTimeout: 15_000 })
 
