@@ -14,6 +14,7 @@ import { ChipRow } from '@/components/ui/chip'
 import type { IconName } from '@/components/ui/icon'
 import { PickerChip } from '@/components/ui/picker-chip'
 import type { Tone } from '@/components/ui/tones'
+import { loadNextPage } from '@/lib/api/paging'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Inputs } from '@/lib/api/types'
 import type { AuditEvent } from './change-text'
@@ -89,7 +90,7 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
         )}
         contentContainerStyle={PAGE_STYLE}
         refreshControl={<QueryRefreshControl />}
-        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
         ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
       />

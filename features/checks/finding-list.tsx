@@ -8,9 +8,10 @@ import { PAGE_STYLE, QueryRefreshControl } from '@/components/layout/scroll-cont
 import { SectionLabel } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { RowGroupItem } from '@/components/ui/card'
-import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
+import { LockNotice } from '@/features/periods/lock-notice'
+import { loadNextPage } from '@/lib/api/paging'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
@@ -71,12 +72,7 @@ export function FindingList({
           These are suggestions. They never stop you from saving or submitting.
         </Text>
       )}
-      {findings.length > 0 && period.status === 'locked' && (
-        <Notice
-          icon="lock-closed-outline"
-          message="This period is locked, so its entries can’t be changed."
-        />
-      )}
+      {findings.length > 0 && <LockNotice period={period} />}
     </View>
   )
   const emptyState =
@@ -103,7 +99,7 @@ export function FindingList({
       renderItem={renderFinding}
       contentContainerStyle={PAGE_STYLE}
       refreshControl={<QueryRefreshControl />}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}

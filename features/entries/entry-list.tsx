@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/layout/section'
 import { RowGroupItem } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { useIsOnline } from '@/lib/api/connectivity'
+import { loadNextPage } from '@/lib/api/paging'
 import type { Entry, Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
 import { useColors } from '@/lib/theme/theme'
@@ -104,12 +105,6 @@ export function EntryList({
     )
   }
 
-  async function fetchNextPage(): Promise<void> {
-    // Cancelling a refetch that is in flight would leave the loaded pages out of date.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false })
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false })
-  }
-
   return (
     <FlatList
       testID="entry-list"
@@ -122,7 +117,7 @@ export function EntryList({
       ListEmptyComponent={emptyState}
       ListFooterComponent={<NextPageStatus query={query} />}
       windowSize={MOUNTED_SCREEN_COUNT}
-      onEndReached={fetchNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1.5}
       onScrollBeginDrag={() => setSwipedId(undefined)}
     />
