@@ -17,6 +17,7 @@ import { NoEntriesState } from '@/features/entries/no-entries-state'
 import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useFacilities } from '@/features/facilities/use-facilities'
 import { LockNotice } from '@/features/periods/lock-notice'
+import { NextPeriodNotice } from '@/features/periods/next-period-notice'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
 import { QueueNotice } from '@/features/queue/queue-notice'
 import { useTRPC } from '@/lib/api/trpc'
@@ -52,6 +53,7 @@ export function DashboardScreen(): ReactElement {
     return (
       <>
         <LockNotice period={period} />
+        <NextPeriodNotice />
         <QueueNotice periodId={period.id} facilityId={facilityId} />
         <QueryContent query={query} skeleton={<DashboardSkeleton />}>
           {(data) =>

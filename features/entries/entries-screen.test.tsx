@@ -114,6 +114,31 @@ describe('list', () => {
     expect(['Edit', 'Delete'].filter(querySwipeAction)).toEqual([])
   })
 
+  it('leads an admin to the next period once every period is locked', async () => {
+    await renderApp('/entries', { handlers: LOCKED_PERIOD_HANDLERS })
+    await press('Add a period')
+    expect(screen).toHavePathname('/periods/new')
+  })
+
+  it('refers an editor to an admin once every period is locked', async () => {
+    const user = buildUser({ canEdit: true })
+    await renderApp('/entries', { user, handlers: LOCKED_PERIOD_HANDLERS })
+    expect(await screen.findByText(/ask an admin to add a period/)).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Add a period' })).toBeNull()
+  })
+
+  it('preselects its filters in the wizard', async () => {
+    await renderApp('/entries?facilityId=facility-1&category=mobile_fuel&month=3')
+    await screen.findByText('Fleet diesel')
+    await press('Add data')
+    expect(screen).toHaveSearchParams({
+      periodId: 'period-2025',
+      facilityId: 'facility-1',
+      category: 'mobile_fuel',
+      month: '3',
+    })
+  })
+
   it('disables swipe actions offline', async () => {
     const { setConnected } = await renderApp('/entries')
     await screen.findByText('Fleet diesel')
@@ -136,6 +161,18 @@ describe('detail', () => {
     await renderApp('/entries/entry-1', { handlers })
     expect(await screen.findByText('Fuel card statement')).toBeOnTheScreen()
     expect(screen.getByText('Estimated.')).toBeOnTheScreen()
+  })
+
+  it('opens the chosen evidence photo in the viewer', async () => {
+    const entry = buildEntry({ photoKeys: ['first', 'second'] })
+    const handlers = {
+      entry: { get: () => ({ ...entry, factor: buildFactor() }) },
+      routes: { '/media/first': () => ({}), '/media/second': () => ({}) },
+    }
+    await renderApp('/entries/entry-1', { handlers })
+    await screen.findByRole('button', { name: 'View photo 2', busy: false })
+    await press('View photo 2')
+    expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen()
   })
 
   it('opens offline from the cached row and the bundled factor', async () => {

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice'
 import { SortButton } from '@/components/ui/sort-button'
 import { useFacilities } from '@/features/facilities/use-facilities'
 import { LockNotice } from '@/features/periods/lock-notice'
+import { NextPeriodNotice } from '@/features/periods/next-period-notice'
 import { NoPeriodsState } from '@/features/periods/no-periods-state'
 import { PeriodChip } from '@/features/periods/period-chip'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
@@ -58,6 +59,7 @@ function PeriodEntries({ period }: { period: Period }) {
     <View className="gap-3">
       <OfflineBanner query={table.query} />
       <LockNotice period={period} />
+      <NextPeriodNotice />
       {isFiltered && table.entries.length > 0 && (
         <Notice
           tone="primary"
@@ -116,7 +118,10 @@ function PeriodEntries({ period }: { period: Period }) {
         emptyState={emptyState}
       />
       {canEdit && !isPeriodEmpty && (
-        <FloatingAddButton label="Add data" onPress={() => openEntryWizard(period, facility)} />
+        <FloatingAddButton
+          label="Add data"
+          onPress={() => openEntryWizard(period, facility, filters)}
+        />
       )}
     </TabScreen>
   )

@@ -57,8 +57,15 @@ export function getEntriesHref(filters: EntryFilters): Href {
   return { pathname: '/entries', params: { ...filters } }
 }
 
-/** Opens the entry wizard with the facility preselected, unless it is archived. */
-export function openEntryWizard(period: Period, facility?: Facility): void {
+/** Opens the entry wizard with the given values preselected, except an archived facility. */
+export function openEntryWizard(
+  period: Period,
+  facility?: Facility,
+  { category, month }: Pick<EntryFilters, 'category' | 'month'> = {},
+): void {
   const facilityId = facility?.archived ? undefined : facility?.id
-  router.push({ pathname: '/entries/new', params: { periodId: period.id, facilityId } })
+  router.push({
+    pathname: '/entries/new',
+    params: { periodId: period.id, facilityId, category, month },
+  })
 }

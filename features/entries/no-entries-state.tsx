@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { EmptyState } from '@/components/data/empty-state'
 import { Button } from '@/components/ui/button'
 import type { Facility, Period } from '@/lib/api/types'
+import { usePermissions } from '@/lib/session/member-context'
 import { openEntryWizard } from './entry-filters'
-import { useEntryPermissions } from './use-entry-permissions'
 
 interface NoEntriesStateProps {
   period: Period
@@ -12,16 +12,16 @@ interface NoEntriesStateProps {
 }
 
 export function NoEntriesState({ period, facility }: NoEntriesStateProps): ReactElement {
-  const canAdd = useEntryPermissions(period).canEdit && !facility?.archived
+  const acceptsEntries = period.status === 'open' && !facility?.archived
+  const canAdd = usePermissions().canEdit && acceptsEntries
+  const readOnlyMessage = acceptsEntries
+    ? 'Nothing has been recorded here. Try another period, or ask a colleague who enters data.'
+    : 'Nothing was recorded here. Try another period.'
   return (
     <EmptyState
       icon="leaf-outline"
       title="No entries in this period"
-      message={
-        canAdd
-          ? 'Start with an electricity bill or a fuel receipt.'
-          : 'Nothing has been recorded here. Try another period, or ask a colleague who enters data.'
-      }
+      message={canAdd ? 'Start with an electricity bill or a fuel receipt.' : readOnlyMessage}
     >
       {canAdd && (
         <>
