@@ -1,6 +1,6 @@
+import { toSearchText } from '@scopebook/emissions'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { FlatList, View } from 'react-native'
-import { toSearchText } from '@/lib/format/text'
 import { ListRow } from '../data/list-row'
 import { Divider } from './card'
 import { Sheet } from './sheet'

@@ -1,4 +1,4 @@
-import { getRegionName } from '@scopebook/emissions'
+import { getRegionName, toSearchText } from '@scopebook/emissions'
 import {
   createColumnHelper,
   createSortedRowModel,
@@ -11,7 +11,6 @@ import {
 } from '@tanstack/react-table'
 import type { SortOption } from '@/components/ui/sort-button'
 import type { Schemas } from '@/lib/api/types'
-import { toSearchText } from '@/lib/format/text'
 import { describeFacility, getKgPerM2 } from './facility-format'
 
 type FacilitySummary = Schemas['FacilitySummary']

@@ -1,3 +1,4 @@
+import { toSearchText } from '@scopebook/emissions'
 import { useState, type PropsWithChildren, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -9,7 +10,7 @@ import { SectionLabel } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { RowGroup, RowGroupItem } from '@/components/ui/card'
 import { SearchField } from '@/components/ui/text-field'
-import { formatCount, toSearchText } from '@/lib/format/text'
+import { formatCount } from '@/lib/format/text'
 import { MemberRow } from './member-row'
 import type { CompanyMember } from './use-members'
 
@@ -38,7 +39,7 @@ function NewAccountHint(): ReactElement {
 export function MemberList({ members, onSelect, children }: MemberListProps): ReactElement {
   const [search, setSearch] = useState('')
   const matches = members.filter(({ fullName, email }) =>
-    toSearchText(`${fullName} ${email}`).includes(toSearchText(search.trim())),
+    toSearchText(`${fullName} ${email}`).includes(toSearchText(search)),
   )
 
   return (

@@ -17,13 +17,3 @@ export function getInitials(fullName: string): string {
     .map((word) => [...word][0] ?? '')
   return [initials[0], initials.length > 1 ? initials.at(-1) : ''].join('').toUpperCase()
 }
-
-/** Lower case without accents, so that "gdansk" finds "Gdańsk". */
-export function toSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/ł/g, 'l')
-    .trim()
-}

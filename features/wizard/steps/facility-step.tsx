@@ -1,4 +1,9 @@
-import { FACILITY_TYPE_LABELS, formatPeriodLabel, getRegionName } from '@scopebook/emissions'
+import {
+  FACILITY_TYPE_LABELS,
+  formatPeriodLabel,
+  getRegionName,
+  toSearchText,
+} from '@scopebook/emissions'
 import { useState, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
@@ -13,7 +18,6 @@ import { Text } from '@/components/ui/text'
 import { SearchField } from '@/components/ui/text-field'
 import type { Facility, Period } from '@/lib/api/types'
 import { formatDateRange } from '@/lib/format/dates'
-import { toSearchText } from '@/lib/format/text'
 import { applyFacility, applyPeriod, listOpenPeriods, listSelectableFacilities } from '../selection'
 import type { Wizard } from '../use-wizard'
 import { RecentEntryCards } from './recent-entry-cards'

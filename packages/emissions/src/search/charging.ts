@@ -1,6 +1,6 @@
 import type { Category, Scope } from '../categories'
 import { tokenizeQuery } from './synonyms'
-import { hasPrefix, toSearchText } from './text'
+import { hasPrefix, toTokenText } from './text'
 
 /** The wizard's wording for a company's electric or plug-in vehicle. */
 export const OFF_SITE_CHARGING = {
@@ -9,10 +9,8 @@ export const OFF_SITE_CHARGING = {
     'For electric and plug-in vehicles, enter the electricity charged away from your sites. Charging on site is already in the site’s electricity bill.',
 } as const
 
-const ELECTRIC_TEXT = toSearchText(
-  'electric ev bev phev plug plugin hybrid battery charging charge',
-)
-const VEHICLE_TEXT = toSearchText('car van truck vehicle company fleet in off site e')
+const ELECTRIC_TEXT = toTokenText('electric ev bev phev plug plugin hybrid battery charging charge')
+const VEHICLE_TEXT = toTokenText('car van truck vehicle company fleet in off site e')
 
 /** True if the search is for a company's electric vehicle, or lists all of its vehicles. */
 export function isElectricVehicleSearch(search: {

@@ -13,7 +13,7 @@ import {
 import { createIndexer, getMatchQuality, type IndexedFactor } from './matching'
 import { rankCandidates, type Candidate } from './ranking'
 import { tokenizeQuery } from './synonyms'
-import { toSearchText } from './text'
+import { toTokenText } from './text'
 
 export interface FactorFilters {
   category?: Category
@@ -121,7 +121,7 @@ export function createFactorSearch(factors: EmissionFactor[]): FactorSearch {
   }
 
   function findByName(name: string, request: FactorFilters & FactorContext): FactorMatch[] {
-    const nameText = toSearchText(name)
+    const nameText = toTokenText(name)
     const entries = listEntries(request).filter((entry) => entry.nameText === nameText)
     return rankMatches(entries, request)
   }
@@ -172,7 +172,7 @@ export function createFactorSearch(factors: EmissionFactor[]): FactorSearch {
     }),
     listRegions: ({ category, scope, year, unit } = {}) =>
       listValues({ category, scope, year, unit }, (factor) => factor.region)
-        .map((region) => ({ region, nameText: toSearchText(getRegionName(region)) }))
+        .map((region) => ({ region, nameText: toTokenText(getRegionName(region)) }))
         .sort((first, second) => (first.nameText < second.nameText ? -1 : 1))
         .map(({ region }) => region),
     listYears: (filters = {}) =>

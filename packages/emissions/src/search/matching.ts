@@ -3,7 +3,7 @@ import { getRegionName } from '../countries'
 import type { EmissionFactor } from '../factors'
 import { UNIT_DETAILS } from '../units'
 import { addSynonyms } from './synonyms'
-import { hasPrefix, hasWord, toSearchText } from './text'
+import { hasPrefix, hasWord, toTokenText } from './text'
 
 /** Lower is better. `details` needs the category, unit, region or publisher to match. */
 export const MATCH_QUALITY = { wholeWords: 0, prefixes: 1, details: 2 } as const
@@ -33,10 +33,10 @@ export function createIndexer(): (factor: EmissionFactor) => IndexedFactor {
       getRegionName(factor.region),
       publisher,
     ].join(' ')
-    const detailText = detailTexts.get(details) ?? toSearchText(details)
+    const detailText = detailTexts.get(details) ?? toTokenText(details)
     detailTexts.set(details, detailText)
 
-    const nameText = toSearchText(factor.name)
+    const nameText = toTokenText(factor.name)
     return { factor, nameText, nameAndSynonymText: addSynonyms(nameText), detailText }
   }
 

@@ -1,4 +1,4 @@
-import { toSearchText } from './text'
+import { toTokenText } from './text'
 
 /** A name that contains the phrase on the left is also found by the words on the right. */
 const SYNONYMS: Record<string, string> = {
@@ -78,11 +78,11 @@ const QUERY_ALIASES: Record<string, string> = {
 const STOP_WORDS = ['a', 'and', 'by', 'for', 'from', 'in', 'of', 'the', 'to']
 
 const SYNONYM_TEXTS = Object.entries(SYNONYMS).map(([phrase, synonyms]) => ({
-  phraseText: toSearchText(phrase),
-  synonymText: toSearchText(synonyms),
+  phraseText: toTokenText(phrase),
+  synonymText: toTokenText(synonyms),
 }))
 
-/** Appends the synonyms of every phrase in `nameText`, which comes from `toSearchText`. */
+/** Appends the synonyms of every phrase in `nameText`, which comes from `toTokenText`. */
 export function addSynonyms(nameText: string): string {
   return SYNONYM_TEXTS.reduce(
     (text, { phraseText, synonymText }) =>
@@ -94,8 +94,8 @@ export function addSynonyms(nameText: string): string {
 /** Drops stop words, except a final one, which may be the start of a longer word or a suffix. */
 export function tokenizeQuery(query: string): string[] {
   const queryText = Object.entries(QUERY_ALIASES).reduce(
-    (text, [phrase, alias]) => text.replace(toSearchText(phrase), toSearchText(alias)),
-    toSearchText(query),
+    (text, [phrase, alias]) => text.replace(toTokenText(phrase), toTokenText(alias)),
+    toTokenText(query),
   )
   return queryText
     .split(' ')
