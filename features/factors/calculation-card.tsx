@@ -4,6 +4,7 @@ import {
   calculateMarketCo2eKg,
   convertQuantity,
   GAS_LABELS,
+  getNonKyotoCo2ePerUnit,
   MARKET_INSTRUMENT_LABELS,
   toReliablePrecision,
   type EmissionFactor,
@@ -114,7 +115,7 @@ function GasLines({ factor, gwpSet, quantity }: CalculationProps) {
       {nonKyotoCo2eKg > 0 && (
         <ReceiptLine
           label="Non-Kyoto gases, outside the total"
-          formula={formatFormula([calculateEmissions(1, factor, gwpSet).nonKyotoCo2eKg])}
+          formula={formatFormula([getNonKyotoCo2ePerUnit(factor, gwpSet)])}
           kg={nonKyotoCo2eKg}
         />
       )}

@@ -5,6 +5,7 @@ import {
   SCOPE_DETAILS,
   UNIT_DETAILS,
   usesFallbackGwp,
+  usesPublisherGwp,
   type Category,
   type EmissionFactor,
   type FactorMatch,
@@ -20,16 +21,16 @@ export function describeCategory(category: Category): string {
 }
 
 /** Returns "kg CO₂e / L". */
-export function formatRateUnit(unit: Unit, substance = 'CO₂e'): string {
-  return `kg ${substance} / ${UNIT_DETAILS[unit].symbol}`
+export function formatRateUnit(unit: Unit): string {
+  return `kg CO₂e / ${UNIT_DETAILS[unit].symbol}`
 }
 
 export function describeGwpBasis(factor: EmissionFactor, gwpSet: GwpSet): string {
   if (usesFallbackGwp(factor, gwpSet)) {
     return `This gas has no ${gwpSet.label} warming potential, so the source’s own value is used.`
   }
-  const isUnsplit = factor.co2eDirect !== null && factor.refrigerant === null
-  return `Warming potentials: ${isUnsplit ? 'included by the source' : gwpSet.label}`
+  const basis = usesPublisherGwp(factor, gwpSet) ? 'included by the source' : gwpSet.label
+  return `Warming potentials: ${basis}`
 }
 
 export function findSource(

@@ -45,7 +45,12 @@ export function usesFallbackGwp(factor: FactorValues, gwpSet: GwpSet): boolean {
   return factor.refrigerant !== null && factor.refrigerant.gwpBySet[gwpSet.id] === undefined
 }
 
-function getRefrigerantGwp(factor: FactorValues, gwpSet: GwpSet): number {
+/** True if the factor's CO₂e carries its publisher's GWPs, which `gwpSet` does not change. */
+export function usesPublisherGwp(factor: FactorValues, gwpSet: GwpSet): boolean {
+  return factor.refrigerant ? usesFallbackGwp(factor, gwpSet) : factor.co2eDirect !== null
+}
+
+export function getRefrigerantGwp(factor: FactorValues, gwpSet: GwpSet): number {
   const gwp = factor.refrigerant?.gwpBySet[gwpSet.id] ?? factor.co2eDirect
   if (gwp === null) {
     throw new Error(`Refrigerant factor has neither a GWP for ${gwpSet.id} nor co2eDirect`)
@@ -69,7 +74,7 @@ function listGasTerms(factor: FactorValues, gwpSet: GwpSet): GasTerm[] {
   ]
 }
 
-function getNonKyotoCo2ePerUnit(factor: FactorValues, gwpSet: GwpSet): number {
+export function getNonKyotoCo2ePerUnit(factor: FactorValues, gwpSet: GwpSet): number {
   if (factor.refrigerant?.gasGroup === 'non_kyoto') return getRefrigerantGwp(factor, gwpSet)
   return factor.refrigerant?.nonKyotoCo2e ?? 0
 }

@@ -3,6 +3,10 @@ import {
   MARKET_INSTRUMENT_LABELS,
   calculateCo2ePerUnit,
   calculateEmissions,
+  getNonKyotoCo2ePerUnit,
+  getRefrigerantGwp,
+  usesPublisherGwp,
+  type Density,
   type EmissionFactor,
   type Emissions,
   type GasLine,
@@ -52,6 +56,12 @@ function defineGasColumn(header: string, gas: ReportedGas, field: keyof GasLine)
   return defineColumn(header, (source) => findGasLine(source, gas)?.[field] ?? null)
 }
 
+function defineDensityColumn(header: string, field: keyof Density): ExportColumn {
+  return defineColumn(header, ({ entry, factor }) =>
+    entry.unit === factor.activityUnit ? null : (factor.density?.[field] ?? null),
+  )
+}
+
 const ACTIVITY_COLUMNS = [
   defineColumn(ENTRY_HEADERS.facility, ({ entry }) => entry.facilityName, 26),
   defineColumn(ENTRY_HEADERS.year, ({ entry }) => entry.year),
@@ -74,6 +84,8 @@ const FACTOR_COLUMNS = [
   defineColumn('Factor region', ({ factor }) => factor.region),
   defineColumn('Factor year', ({ factor }) => factor.year),
   defineColumn('Factor unit', ({ factor }) => factor.activityUnit),
+  defineDensityColumn('Density kg per L', 'kgPerLitre'),
+  defineDensityColumn('Density kg per m3', 'kgPerCubicMetre'),
   defineColumn('Quantity in factor unit', ({ entry }) => entry.convertedQuantity),
   defineGasColumn('Factor kg CO2 per unit', 'CO2', 'kgPerUnit'),
   defineGasColumn('Factor kg CH4 per unit', 'CH4', 'kgPerUnit'),
@@ -81,11 +93,21 @@ const FACTOR_COLUMNS = [
   defineColumn(ENTRY_HEADERS.co2ePerUnit, ({ factor, gwpSet }) =>
     calculateCo2ePerUnit(factor, gwpSet),
   ),
-  defineColumn('GWP set', ({ entry }) => entry.gwpSetId),
-  defineColumn('GWP CH4', ({ gwpSet }) => gwpSet.ch4),
-  defineColumn('GWP N2O', ({ gwpSet }) => gwpSet.n2o),
-  defineColumn('GWP refrigerant', ({ factor, emissions }) =>
-    factor.refrigerant ? (emissions.gasLines[0]?.gwp ?? null) : null,
+  defineColumn('Factor kg biogenic CO2 per unit', ({ factor }) => factor.biogenicCo2 || null),
+  defineColumn(
+    'Factor kg non-Kyoto CO2e per unit',
+    ({ factor, gwpSet }) => getNonKyotoCo2ePerUnit(factor, gwpSet) || null,
+  ),
+  defineColumn(
+    'GWP set',
+    ({ factor, gwpSet }) => (usesPublisherGwp(factor, gwpSet) ? 'Factor source' : gwpSet.id),
+    14,
+  ),
+  defineGasColumn('GWP CH4', 'CH4', 'gwp'),
+  defineGasColumn('GWP N2O', 'N2O', 'gwp'),
+  defineColumn(
+    'GWP refrigerant',
+    ({ factor, gwpSet }) => factor.refrigerant && getRefrigerantGwp(factor, gwpSet),
   ),
 ]
 

@@ -47,6 +47,56 @@ test('a row holds every term of its sum', async () => {
   ])
 })
 
+test.each([
+  {
+    kind: 'a converted unit',
+    fields: { factorId: 'desnz-2025-1_100_1004_1-stationary_fuel', quantity: 2500, unit: 'L' },
+    expectedCells: {
+      'Density kg per L': '0.000808',
+      'Density kg per m3': '0.808',
+      'Quantity in factor unit': '2.5',
+    },
+  },
+  {
+    kind: 'a biofuel blend',
+    fields: { factorId: 'desnz-2026-1_101_1011_8-mobile_fuel', quantity: 100, unit: 'L' },
+    expectedCells: { 'Factor kg biogenic CO2 per unit': '0.14', 'Biogenic CO2 kg (memo)': '14' },
+  },
+  {
+    kind: 'a direct factor',
+    fields: { factorId: 'eea-2026_2024-DE-electricity', quantity: 1000, unit: 'kWh' },
+    expectedCells: { 'GWP set': 'Factor source', 'GWP CH4': '', 'Not split by gas kg CO2e': '291' },
+  },
+  {
+    kind: 'a refrigerant',
+    fields: { factorId: 'desnz-2025-3_201_2156_3-refrigerants', quantity: 2, unit: 'kg' },
+    expectedCells: { 'GWP set': 'AR6', 'GWP refrigerant': '2255.5', 'HFCs kg CO2e': '4511' },
+  },
+  {
+    kind: 'a refrigerant with no GWP in the set',
+    fields: { factorId: 'desnz-2025-3_201_2285_3-refrigerants', quantity: 2, unit: 'kg' },
+    expectedCells: {
+      'GWP set': 'Factor source',
+      'GWP refrigerant': '2059',
+      'HFCs kg CO2e': '4118',
+    },
+  },
+  {
+    kind: 'a non-Kyoto gas',
+    fields: { factorId: 'desnz-2025-3_202_2388_3-refrigerants', quantity: 2, unit: 'kg' },
+    expectedCells: {
+      'Total kg CO2e': '0',
+      'Factor kg non-Kyoto CO2e per unit': '1960',
+      'Non-Kyoto kg CO2e (memo)': '3920',
+    },
+  },
+])('the row of $kind holds its own terms', async ({ fields, expectedCells }) => {
+  const company = await createTestCompany(server)
+  await company.createEntry(fields)
+
+  expect(await exportRows(company)).toMatchObject([expectedCells])
+})
+
 test('a Scope 2 row holds both figures', async () => {
   const company = await createTestCompany(server)
   const factorInput = buildDirectFactorInput('electricity', 'kWh', 0.2)
@@ -79,6 +129,13 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=A1\nB'])('CSV keeps %j as text', as
   await company.createEntry({ note })
 
   expect(await exportRows(company)).toMatchObject([{ Note: `'${note}` }])
+})
+
+test.each(['a;=1+1', 'a\t=1+1'])('CSV quotes %j, so that it stays one cell', async (note) => {
+  const { admin, period, createEntry } = await createTestCompany(server)
+  await createEntry({ note })
+
+  expect((await downloadExport(admin, period.id, 'csv')).toString()).toContain(`,"${note}",`)
 })
 
 test('XLSX has numeric cells for numbers and text cells for a formula', async () => {

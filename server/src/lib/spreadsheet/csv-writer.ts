@@ -7,6 +7,8 @@ import type { OutputCell, OutputTable } from './output-table'
 const BYTE_ORDER_MARK = '\uFEFF'
 /** Text that already starts with apostrophes gains one too, which makes the escape reversible. */
 const FORMULA_START = /^'*[=+\-@\t\r]/
+/** Spreadsheet programs may also split unquoted text at these. */
+const OTHER_DELIMITER = /[;\t]/
 
 /** Removes the apostrophe that `writeCsv` puts before text that would be read as a formula. */
 export function unescapeFormula(text: string): string {
@@ -14,7 +16,11 @@ export function unescapeFormula(text: string): string {
 }
 
 function formatLines(rows: OutputCell[][]): string {
-  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`
+  const lines = Papa.unparse(rows, {
+    escapeFormulae: FORMULA_START,
+    quotes: (cell) => typeof cell === 'string' && OTHER_DELIMITER.test(cell),
+  })
+  return `${lines}\r\n`
 }
 
 async function* generateCsv({ columns, rowBatches }: OutputTable): AsyncGenerator<string> {
