@@ -38,6 +38,19 @@ describe('the activity log', () => {
     ['Fleet diesel · 1,000 L · Hamburg office · March 2025', { action: 'deleted', after: null }],
     ['Amount: 1,000 L → 1,200 L', { after: { ...ENTRY_STATE, quantity: 1200 } }],
     [
+      'Factor year: 2024 → 2025',
+      { before: { ...ENTRY_STATE, factorYear: 2024 }, after: { ...ENTRY_STATE, factorYear: 2025 } },
+    ],
+    [
+      'CO₂e: 0.15 kg → 0 kg',
+      {
+        subjectType: 'factor',
+        action: 'created',
+        before: { co2eDirect: 0.15 },
+        after: { co2eDirect: 0 },
+      },
+    ],
+    [
       'Photos replaced',
       { after: { ...ENTRY_STATE, photoKeys: ['photo-2'] }, changedFields: ['photoKeys'] },
     ],

@@ -1,4 +1,5 @@
 import {
+  CATEGORY_DETAILS,
   DISCLOSURE_DETAILS,
   DISCLOSURE_KEYS,
   FACILITY_TYPE_LABELS,
@@ -8,6 +9,7 @@ import {
   getRegionName,
   MARKET_INSTRUMENT_LABELS,
   STANDARD_LABELS,
+  UNIT_DETAILS,
   type Permission,
 } from '@scopebook/emissions'
 import { formatPercent } from '@/features/target/target-text'
@@ -34,6 +36,10 @@ export const formatStateQuantity: ValueFormatter = ({ quantity, unit }, format) 
 export const formatStateMonth: ValueFormatter = ({ year, month }) =>
   year && month && formatYearMonth({ year, month })
 
+function formatMass(kilograms: number, format: Format): string {
+  return `${format.formatExact(kilograms)} kg`
+}
+
 const formatInstrument: ValueFormatter = ({ marketInstrument }, { formatExact }) => {
   if (!marketInstrument) return null
   const { type, coveredQuantity, kgCo2ePerUnit, residualKgCo2ePerUnit } = marketInstrument
@@ -49,6 +55,8 @@ const FIELDS: Partial<Record<AuditEvent['subjectType'], Record<string, ValueForm
   entry: {
     Facility: (state) => state.facilityName,
     Factor: (state) => state.factorName,
+    'Factor year': (state) => state.factorYear?.toString(),
+    'Factor region': (state) => state.factorRegion && getRegionName(state.factorRegion),
     Month: formatStateMonth,
     Amount: formatStateQuantity,
     'Warming potentials': (state) => state.gwpSetId,
@@ -65,7 +73,20 @@ const FIELDS: Partial<Record<AuditEvent['subjectType'], Record<string, ValueForm
     City: (state) => state.city,
     'Floor area': (state, format) => state.areaM2 && `${format.formatExact(state.areaM2)} m²`,
   },
-  factor: { Name: (state) => state.name, Source: (state) => state.source },
+  factor: {
+    Name: (state) => state.name,
+    Category: (state) => state.category && CATEGORY_DETAILS[state.category].label,
+    Unit: (state) => state.activityUnit && UNIT_DETAILS[state.activityUnit].symbol,
+    'CO₂e': ({ co2eDirect }, format) =>
+      typeof co2eDirect === 'number' && formatMass(co2eDirect, format),
+    'CO₂': ({ co2 }, format) => co2 && formatMass(co2, format),
+    'CH₄': ({ ch4 }, format) => ch4 && formatMass(ch4, format),
+    'N₂O': ({ n2o }, format) => n2o && formatMass(n2o, format),
+    'Biogenic CO₂': ({ biogenicCo2 }, format) => biogenicCo2 && formatMass(biogenicCo2, format),
+    Source: (state) => state.source,
+    Region: (state) => state.region && getRegionName(state.region),
+    Year: (state) => String(state.year),
+  },
   period: {
     Year: (state) => String(state.year),
     Standard: (state) => state.standard && STANDARD_LABELS[state.standard],
@@ -83,7 +104,7 @@ const FIELDS: Partial<Record<AuditEvent['subjectType'], Record<string, ValueForm
 
 /** Changes that can leave the worded value as it was. */
 const REPLACEMENTS = [
-  { field: 'factorId', label: 'Factor', text: 'Factor: another edition or region' },
+  { field: 'factorId', label: 'Factor', text: 'Factor replaced by one of the same name' },
   { field: 'photoKeys', label: 'Photos', text: 'Photos replaced' },
 ]
 

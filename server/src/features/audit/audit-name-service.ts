@@ -5,7 +5,7 @@ import { auditEvents, facilities, factors, periods, users } from '../../db/schem
 import type { AuditState } from './audit-schemas'
 
 /** The ids that a stored `before` or `after` can hold. */
-export interface StateReferences {
+interface StateReferences {
   facilityId?: string
   factorId?: string
   periodId?: string
@@ -14,7 +14,13 @@ export interface StateReferences {
 
 type ResolvedNames = Pick<
   AuditState,
-  'facilityName' | 'factorName' | 'category' | 'periodLabel' | 'memberName'
+  | 'facilityName'
+  | 'factorName'
+  | 'factorYear'
+  | 'factorRegion'
+  | 'category'
+  | 'periodLabel'
+  | 'memberName'
 >
 
 /** Includes deleted facilities, under the name that they last had. */
@@ -47,9 +53,16 @@ export async function createNameResolver(
   ]
   const facilityNames = await loadFacilityNames(database, listIds('facilityId'))
   const factorRows = await database
-    .select({ id: factors.id, name: factors.name, category: factors.category })
+    .select({
+      id: factors.id,
+      factorName: factors.name,
+      factorYear: factors.year,
+      factorRegion: factors.region,
+      category: factors.category,
+    })
     .from(factors)
     .where(inArray(factors.id, listIds('factorId')))
+  const factorFieldsById = new Map(factorRows.map(({ id, ...fields }) => [id, fields]))
   const periodRows = await database
     .select()
     .from(periods)
@@ -60,13 +73,12 @@ export async function createNameResolver(
     .where(inArray(users.id, listIds('userId')))
 
   return ({ facilityId, factorId, periodId, userId }) => {
-    const factor = factorRows.find(({ id }) => id === factorId)
     const period = periodRows.find(({ id }) => id === periodId)
     return {
       facilityName: facilityId && facilityNames.get(facilityId),
       periodLabel: period && formatPeriodLabel(period),
       memberName: userRows.find(({ id }) => id === userId)?.fullName,
-      ...(factor && { factorName: factor.name, category: factor.category }),
+      ...(factorId && factorFieldsById.get(factorId)),
     }
   }
 }

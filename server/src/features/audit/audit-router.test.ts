@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest'
-import { createTestCompany } from '../../../test/fixtures'
+import { createTestCompany, DIESEL_FACTOR_INPUT } from '../../../test/fixtures'
 import { startTestServer } from '../../../test/test-server'
 
 const server = await startTestServer()
@@ -30,6 +30,21 @@ describe("an entry's history", () => {
       },
       { action: 'created', before: null, after: { factorName: 'Test diesel', quantity: 1000 } },
     ])
+  })
+
+  it('tells two editions of a factor apart', async () => {
+    const factorId = 'eea-2026_2023-DE-electricity'
+    const { id, version } = await company.createEntry({ factorId, unit: 'kWh' })
+    await company.admin.mutate('entry.update', {
+      id,
+      version,
+      factorId: 'eea-2026_2024-DE-electricity',
+    })
+
+    expect((await listHistory(id))[0]).toMatchObject({
+      before: { factorYear: 2023, factorRegion: 'DE' },
+      after: { factorYear: 2024, factorRegion: 'DE' },
+    })
   })
 
   it('includes a recalculation', async () => {
@@ -71,6 +86,16 @@ describe('the activity log', () => {
     expect((await listActivity({ kind: 'membership' }))[0]).toMatchObject({
       changedFields: ['canExport'],
       after: { memberName: 'Sophie Durand', canExport: true },
+    })
+  })
+
+  it('holds both values of a corrected factor', async () => {
+    const correction = { ...DIESEL_FACTOR_INPUT, co2: 2.5, replacesId: company.factor.id }
+    await company.admin.mutate('factor.create', correction)
+
+    expect((await listActivity({ kind: 'factor' }))[0]).toMatchObject({
+      before: { co2: 2.68 },
+      after: { co2: 2.5, activityUnit: 'L' },
     })
   })
 

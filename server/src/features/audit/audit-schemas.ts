@@ -32,10 +32,12 @@ export type ListActivityInput = z.infer<typeof listActivitySchema>
 export const listEntryHistorySchema = pageInputSchema.extend({ entryId: idSchema })
 export type ListEntryHistoryInput = z.infer<typeof listEntryHistorySchema>
 
-export const auditStateSchema = z
+const auditStateSchema = z
   .object({
     facilityName: z.string(),
     factorName: z.string(),
+    factorYear: z.int(),
+    factorRegion: z.string(),
     periodLabel: z.string(),
     memberName: z.string(),
     category: categorySchema,
@@ -55,6 +57,13 @@ export const auditStateSchema = z
     city: z.string(),
     areaM2: z.number().nullable(),
     source: z.string(),
+    activityUnit: unitSchema,
+    region: z.string(),
+    co2: z.number(),
+    ch4: z.number(),
+    n2o: z.number(),
+    co2eDirect: z.number().nullable(),
+    biogenicCo2: z.number(),
     standard: z.enum(STANDARDS),
     startDate: z.string(),
     endDate: z.string(),

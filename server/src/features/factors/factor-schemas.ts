@@ -8,8 +8,8 @@ import {
 } from '../../lib/input-schemas'
 import { categorySchema, gwpSetIdSchema, scopeSchema, unitSchema } from '../../lib/output-schemas'
 
-export const regionSchema = z.union([z.literal(GLOBAL_REGION), countrySchema])
-export const factorYearSchema = z.int().min(LIMITS.minFactorYear).max(LIMITS.maxFactorYear)
+const regionSchema = z.union([z.literal(GLOBAL_REGION), countrySchema])
+const factorYearSchema = z.int().min(LIMITS.minFactorYear).max(LIMITS.maxFactorYear)
 
 export const createFactorSchema = z
   .object({
@@ -84,7 +84,7 @@ export const factorPageSchema = z.object({
 })
 export type FactorPage = z.infer<typeof factorPageSchema>
 
-export const factorSourceSchema = z
+const factorSourceSchema = z
   .object({
     id: z.string(),
     publisher: z.string(),
