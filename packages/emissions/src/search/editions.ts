@@ -27,11 +27,17 @@ export function getFactorMismatch(
   }
 }
 
-/** Returns the edition of `periodYear`, else the latest earlier one, else the earliest later one. */
+/** Lower is better: `periodYear`, then earlier years from the latest, then later years from the earliest. */
+export function getEditionRank(year: number, periodYear: number): number {
+  return year <= periodYear ? periodYear - year : year
+}
+
 export function selectEdition<Edition extends { year: number }>(
   editions: Edition[],
   periodYear: number,
 ): Edition | undefined {
-  const sortedEditions = [...editions].sort((first, second) => first.year - second.year)
-  return sortedEditions.filter(({ year }) => year <= periodYear).pop() ?? sortedEditions[0]
+  return [...editions].sort(
+    (first, second) =>
+      getEditionRank(first.year, periodYear) - getEditionRank(second.year, periodYear),
+  )[0]
 }

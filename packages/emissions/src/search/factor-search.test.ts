@@ -137,6 +137,11 @@ describe('matching', () => {
     ['gas nat', 'Natural gas, gross calorific value'],
     ['hotel in Spain', 'Hotel stay, Spain'],
     ['chilled water', 'District cooling, French default'],
+    ['CNG', 'CNG (compressed natural gas)'],
+    ['green electricity', 'Grid electricity, Germany'],
+    ['Ökostrom', 'Grid electricity, Germany'],
+    ['węgiel', 'Coal, industrial'],
+    ['furnace oil', 'Heavy fuel oil'],
   ])('"%s" first finds "%s"', (query, name) => {
     expect(searchNames({ query })[0]).toBe(name)
   })
@@ -281,7 +286,7 @@ describe('regions', () => {
 
   it('in the UK, leads to the UK route', () => {
     expect(searchNames({ query: 'short-haul flight', facilityCountry: 'GB' })[0]).toBe(
-      'Short-haul flight, economy, with radiative forcing',
+      'Short-haul flight to or from the UK, economy, with radiative forcing',
     )
   })
 })
@@ -299,6 +304,14 @@ describe('company factors', () => {
     expect(searchNames({ category: 'electricity' }, companySearch)[0]).toBe(
       'Grid electricity, Germany',
     )
+  })
+
+  it('are ordered by how well their year fits the period', () => {
+    const yearlyFactors = [2023, 2024, 2025, 2026, 2027].map((year) =>
+      createCompanyFactor({ id: `factor-${year}`, seriesId: `series-${year}`, year }),
+    )
+    const years = searchFactors({}, createFactorSearch(yearlyFactors)).map(({ year }) => year)
+    expect(years).toEqual([2025, 2024, 2023, 2026, 2027])
   })
 
   it('are hidden once archived', () => {

@@ -113,7 +113,7 @@ export function createFactorSearch(factors: EmissionFactor[]): FactorSearch {
       if (matchQuality === null) continue
       candidates.push({ entry, matchQuality, ...getFactorMismatch(entry.factor, request) })
     }
-    return rankCandidates(candidates, tokens, request.facilityCountry).map(toMatch)
+    return rankCandidates(candidates, tokens, request).map(toMatch)
   }
 
   function search(request: FactorSearchRequest): FactorMatch[] {

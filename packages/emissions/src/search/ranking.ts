@@ -2,7 +2,7 @@ import { CATEGORIES } from '../categories'
 import { hasTag } from '../factor-tags'
 import type { EmissionFactor } from '../factors'
 import { UNITS } from '../units'
-import type { FactorMismatch } from './editions'
+import { getEditionRank, type FactorContext, type FactorMismatch } from './editions'
 import type { IndexedFactor, MatchQuality } from './matching'
 import { hasPrefix } from './text'
 
@@ -33,7 +33,7 @@ function getProminence(factor: EmissionFactor, facilityCountry: string | undefin
 function getSortKey(
   { entry, matchQuality, isRegionProxy }: Candidate,
   tokens: string[],
-  facilityCountry: string | undefined,
+  { facilityCountry, periodYear }: FactorContext,
 ): SortKey {
   const { factor, nameText } = entry
   const prominence = getProminence(factor, facilityCountry)
@@ -55,6 +55,8 @@ function getSortKey(
     Number(isSpecialist),
     Number(!isDomestic),
     prominence,
+    // A supplier's yearly figures are separate series, so the edition rule applies between them.
+    factor.companyId === null ? 0 : getEditionRank(factor.year, periodYear),
     Number(!tokens.every((token) => hasPrefix(nameText, token))),
     Number(!nameText.startsWith(` ${tokens[0] ?? ''}`)),
     CATEGORIES.indexOf(factor.category),
@@ -77,10 +79,10 @@ function compareSortKeys(first: SortKey, second: SortKey): number {
 export function rankCandidates(
   candidates: Candidate[],
   tokens: string[],
-  facilityCountry: string | undefined,
+  context: FactorContext,
 ): Candidate[] {
   return candidates
-    .map((candidate) => ({ candidate, sortKey: getSortKey(candidate, tokens, facilityCountry) }))
+    .map((candidate) => ({ candidate, sortKey: getSortKey(candidate, tokens, context) }))
     .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))
     .map(({ candidate }) => candidate)
 }

@@ -33,8 +33,8 @@ export const MOBILE_FUELS: Selection[] = [
   ['13988', 'Petrol, E10'],
   ['25766', 'Superethanol E85'],
   ['14031', 'LPG', 'everyday'],
-  ['27095', 'Compressed natural gas (CNG)'],
-  ['34428', 'Liquefied natural gas (LNG)'],
+  ['27095', 'CNG (compressed natural gas)'],
+  ['34428', 'LNG (liquefied natural gas)'],
   ['14075', 'Jet fuel'],
 ]
 

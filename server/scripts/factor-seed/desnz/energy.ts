@@ -31,8 +31,8 @@ const FORECOURT = { stationary: 'everyday', mobile: 'primary' } as const
 /** Keyed by `Level 3` in lower case, since its capitalisation differs between groups. */
 const FUELS: Record<string, Fuel> = {
   butane: defineFuel('Butane', ['L', 't'], STATIONARY),
-  cng: defineFuel('Compressed natural gas (CNG)', ['t'], MOBILE),
-  lng: defineFuel('Liquefied natural gas (LNG)', ['t'], BOTH),
+  cng: defineFuel('CNG (compressed natural gas)', ['t'], MOBILE),
+  lng: defineFuel('LNG (liquefied natural gas)', ['t'], BOTH),
   lpg: defineFuel('LPG', ['L'], { stationary: 'everyday', mobile: 'everyday' }),
   'natural gas': defineFuel('Natural gas', ['kWh', 'm3'], { stationary: 'primary' }),
   'natural gas (100% mineral blend)': defineFuel('Natural gas, 100% mineral', [], RARE_STATIONARY),

@@ -16,13 +16,13 @@ const ROUTES: Record<string, Route> = {
     region: 'GB',
   },
   'Short-haul, to/from UK': {
-    flightName: 'Short-haul flight',
-    freightName: 'Air freight, short-haul',
+    flightName: 'Short-haul flight to or from the UK',
+    freightName: 'Air freight, short-haul to or from the UK',
     region: 'GB',
   },
   'Long-haul, to/from UK': {
-    flightName: 'Long-haul flight',
-    freightName: 'Air freight, long-haul',
+    flightName: 'Long-haul flight to or from the UK',
+    freightName: 'Air freight, long-haul to or from the UK',
     region: 'GB',
   },
   'International, to/from non-UK': {

@@ -74,7 +74,7 @@ const MOBILE_FUELS: Selection[] = [
   ['Motor Gasoline', 'Gasoline (CO₂ only)', 'primary'],
   ['Diesel Fuel', 'Diesel (CO₂ only)', 'primary'],
   ['Liquefied Petroleum Gases (LPG)', 'LPG (CO₂ only)', 'everyday'],
-  ['Liquefied Natural Gas (LNG)', 'Liquefied natural gas (LNG, CO₂ only)'],
+  ['Liquefied Natural Gas (LNG)', 'LNG (liquefied natural gas, CO₂ only)'],
   ['Kerosene-Type Jet Fuel', 'Jet fuel (CO₂ only)'],
   ['Aviation Gasoline', 'Aviation gasoline (avgas, CO₂ only)', 'specialist'],
   ['Residual Fuel Oil', 'Marine fuel oil (CO₂ only)'],
