@@ -18,15 +18,26 @@ export function createWorkerRunner<Task, Result>(
   moduleUrl: string,
   options: PoolOptions,
 ): (task: Task, logger: Logger) => Promise<Result> {
-  let pool: Piscina<Task, Result> | undefined
+  // Given with each task, so that a module that fails to load rejects that task.
+  const filename = new URL(`./${workerName}${path.extname(moduleUrl)}`, moduleUrl).href
+  let currentPool: Piscina<Task, Result> | undefined
 
-  return (task, logger) => {
-    pool ??= new Piscina<Task, Result>({
+  function createPool(logger: Logger): Piscina<Task, Result> {
+    const pool = new Piscina<Task, Result>({
       ...options,
-      filename: new URL(`./${workerName}${path.extname(moduleUrl)}`, moduleUrl).href,
       minThreads: 0,
       idleTimeout: IDLE_TIMEOUT_MS,
-    }).on('error', (err) => logger.error({ err, workerName }, 'Worker failed outside a task'))
-    return pool.run(task)
+    })
+    // After a thread fails to start, queued tasks wait forever unless the pool is destroyed.
+    return pool.on('error', (err) => {
+      logger.error({ err, workerName }, 'Worker failed outside a task')
+      if (currentPool === pool) currentPool = undefined
+      void pool.destroy()
+    })
+  }
+
+  return (task, logger) => {
+    currentPool ??= createPool(logger)
+    return currentPool.run(task, { filename })
   }
 }
