@@ -6,7 +6,11 @@ import {
   createDeletionRequest,
   listDeletionRequests,
 } from '../features/deletion-requests/deletion-request-service'
-import { completeDeletionRequest } from '../features/deletion-requests/erasure-service'
+import {
+  AMBIGUOUS_MENTION_ACTIONS,
+  completeDeletionRequest,
+  type ErasureInput,
+} from '../features/deletion-requests/erasure-service'
 import { getAccount } from '../features/users/account-service'
 import { createFileStore } from '../lib/file-store'
 import { createAction, createEmailOption, parseId } from './command-helpers'
@@ -42,10 +46,16 @@ export function addDeletionRequestCommands(program: Command): void {
     .command('complete-deletion-request')
     .description("erase the user's name and e-mail irreversibly; also reads MEDIA_DIRECTORY")
     .requiredOption('--id <id>', "the request's id, from list-deletion-requests", parseId)
+    .addOption(
+      new Option(
+        '--ambiguous-mentions <action>',
+        'what to do where the name may be ordinary text, such as "May"',
+      ).choices(AMBIGUOUS_MENTION_ACTIONS),
+    )
     .action(
-      createAction((database, { id }: { id: string }) => {
+      createAction((database, input: ErasureInput) => {
         const fileStore = createFileStore(readStorageConfig(process.env).MEDIA_DIRECTORY)
-        return completeDeletionRequest({ database, fileStore }, id)
+        return completeDeletionRequest({ database, fileStore }, input)
       }),
     )
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 import { and, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
-import type { Transaction } from '../../db/client'
+import type { Queryable, Transaction } from '../../db/client'
 import {
   auditEvents,
   disclosures,
@@ -24,20 +24,20 @@ interface FreeTextColumn {
   versionColumn?: PgColumn
 }
 
-/** Every column that holds users' text. A new one must be added here. */
-function listFreeTextColumns(transaction: Transaction, companyIds: string[]): FreeTextColumn[] {
+/** Every column that holds users' text. A test fails for a column that is not classified. */
+export function listFreeTextColumns(database: Queryable, companyIds: string[]): FreeTextColumn[] {
   const isOwnedBy = (companyIdColumn: PgColumn) => inArray(companyIdColumn, companyIds)
-  const periodIds = transaction
+  const periodIds = database
     .select({ id: periods.id })
     .from(periods)
     .where(isOwnedBy(periods.companyId))
-  const importIds = transaction
+  const importIds = database
     .select({ id: imports.id })
     .from(imports)
     .where(isOwnedBy(imports.companyId))
   const isCompanyReport = inArray(reports.periodId, periodIds)
   const wasNeverApproved = and(isCompanyReport, isNull(reports.signatories))
-  const unapprovedIds = transaction.select({ id: reports.id }).from(reports).where(wasNeverApproved)
+  const unapprovedIds = database.select({ id: reports.id }).from(reports).where(wasNeverApproved)
 
   return [
     {
