@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { buildReportDocument } from './features/reports/pdf/document'
+import { toPrintableReport } from './features/reports/pdf/printable-text'
 import type { ReportRecord } from './features/reports/pdf/report-record'
 import { FONT_FAMILY } from './features/reports/pdf/theme'
 import type { ReportSnapshot } from './features/reports/report-snapshot'
@@ -16,12 +18,16 @@ const resolveFont = (weight: string) =>
 const fontFiles = { normal: resolveFont('400Regular'), bold: resolveFont('600SemiBold') }
 
 export default async function renderReportPdf(task: PdfTask): Promise<Uint8Array> {
-  // Under tsx the pool loads this module with require(), which pdfmake's ESM-only parts refuse.
+  // Under tsx the pool loads this module with require(), which these ESM-only packages refuse.
   const { default: pdfmake } = await import('pdfmake')
+  const fontkit = await import('fontkit')
   pdfmake.setFonts({ [FONT_FAMILY]: fontFiles })
   pdfmake.setUrlAccessPolicy(() => false)
   pdfmake.setLocalAccessPolicy((filePath) => Object.values(fontFiles).includes(filePath))
 
+  const font = fontkit.create(readFileSync(fontFiles.normal))
+  if (!('characterSet' in font)) throw new Error(`${fontFiles.normal} is a font collection`)
   const snapshot = JSON.parse(task.snapshotJson) as ReportSnapshot
-  return pdfmake.createPdf(buildReportDocument(snapshot, task.record)).getBuffer()
+  const report = toPrintableReport(snapshot, task.record, font.characterSet)
+  return pdfmake.createPdf(buildReportDocument(report)).getBuffer()
 }

@@ -1,5 +1,5 @@
 import { calculateTargetProgress, type TargetProgress } from '@scopebook/emissions'
-import { and, desc, eq, lt, type SQL } from 'drizzle-orm'
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm'
 import type { Queryable } from '../../db/client'
 import { monthTotals, periods, type PeriodRow } from '../../db/schema'
 import { computeSha256 } from '../../lib/hash'
@@ -20,6 +20,9 @@ async function findYearResult(
       startDate: periods.startDate,
       endDate: periods.endDate,
       gwpSetId: periods.gwpSetId,
+      recordedMonths: sql<
+        number[]
+      >`array_agg(distinct ${monthTotals.month} order by ${monthTotals.month})`,
       co2eKg: sumColumn(monthTotals.co2eKg),
       totalsByScope: { s1: sumScope(1), s2: sumScope(2), s3: sumScope(3) },
     })

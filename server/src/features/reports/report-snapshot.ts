@@ -80,6 +80,8 @@ export interface Scope2Line {
 export interface YearResult extends DateRange {
   year: number
   gwpSetId: GwpSet['id']
+  /** The months (1–12) with entries. */
+  recordedMonths: number[]
   co2eKg: number
   totalsByScope: TotalsByScope
 }

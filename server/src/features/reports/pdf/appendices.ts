@@ -35,7 +35,7 @@ function describeGases({
   const hasGasSplit = co2eDirect === null && !refrigerant
   const amounts = {
     ...(hasGasSplit && { 'CO₂': co2, 'CH₄': ch4, 'N₂O': n2o }),
-    ...(biogenicCo2 > 0 && { 'biogenic CO₂': biogenicCo2 }),
+    ...(biogenicCo2 > 0 && { 'biogenic\u00A0CO₂': biogenicCo2 }),
   }
   const parts = Object.entries(amounts).map(
     ([gas, kg]) => `${gas}\u00A0${formatSignificant(kg, 6)}`,

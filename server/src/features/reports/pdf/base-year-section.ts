@@ -1,4 +1,4 @@
-import { formatPeriodLabel, formatScopes, SCOPES, type TargetProgress } from '@scopebook/emissions'
+import { formatPeriodLabel, roundHalfUp, SCOPES, type TargetProgress } from '@scopebook/emissions'
 import type { Content } from 'pdfmake/interfaces'
 import type { YearResult } from '../report-snapshot'
 import {
@@ -11,7 +11,7 @@ import {
   type Row,
 } from './blocks'
 import { buildTargetChart } from './charts'
-import { getScopeTotal } from './edition'
+import { getScopeTotal, type Edition } from './edition'
 import { formatChange, formatExact, formatFixed, formatTonnes, NO_VALUE } from './format'
 import { isComparable, listDisclosureFacts, type ReportContext } from './report-context'
 
@@ -57,8 +57,10 @@ function buildComparison(context: ReportContext, baseYear: YearResult): Content 
   ]
 }
 
-function describeTarget({ target, baseCo2eKg, targetCo2eKg, status }: TargetProgress): string {
-  const goal = `The target is to reduce the emissions of ${formatScopes(target.scopes)} by ${formatExact(target.reductionPercent)}% between ${target.baseYear} and ${target.targetYear}`
+function describeTarget(progress: TargetProgress, edition: Edition): string {
+  const { target, baseCo2eKg, targetCo2eKg, status } = progress
+  const percentText = formatExact(roundHalfUp(target.reductionPercent, 1))
+  const goal = `The target is to reduce the emissions of ${edition.formatScopes(target.scopes)} by ${percentText}% between ${target.baseYear} and ${target.targetYear}`
   if (baseCo2eKg === null || targetCo2eKg === null) {
     return `${goal}. No emissions are recorded for ${target.baseYear}, so progress cannot be measured.`
   }
@@ -69,7 +71,7 @@ function describeTarget({ target, baseCo2eKg, targetCo2eKg, status }: TargetProg
   return `${figures} In ${status.year} they were ${formatTonnes(status.actualCo2eKg)}\u00A0tCO₂e, which is ${change} ${target.baseYear} and ${status.isOnTrack ? 'within' : 'over'} the ${formatTonnes(status.pathCo2eKg)}\u00A0tCO₂e that the path to the target allows.`
 }
 
-function buildTarget(progress: TargetProgress): Content {
+function buildTarget(progress: TargetProgress, edition: Edition): Content {
   const hasPartialYear = progress.years.some((year) => year.isPartial && year.actualCo2eKg !== null)
   const partialNote = hasPartialYear ? ' A light column is a partial year.' : ''
   const chart = [
@@ -80,7 +82,7 @@ function buildTarget(progress: TargetProgress): Content {
   ]
   return [
     buildSubheading('Reduction target', 250),
-    buildParagraph(describeTarget(progress)),
+    buildParagraph(describeTarget(progress, edition)),
     progress.baseCo2eKg === null ? [] : chart,
   ]
 }
@@ -112,6 +114,6 @@ export function buildBaseYearSection(context: ReportContext): Content {
       ...listDisclosureFacts(snapshot, 'recalculationChanges', disclosures.recalculationChanges),
     ]),
     baseYear && baseYear.year !== period.year ? buildComparison(context, baseYear) : [],
-    target ? buildTarget(target) : [],
+    target ? buildTarget(target, context.edition) : [],
   ]
 }

@@ -1,10 +1,11 @@
 import { FACILITY_TYPE_LABELS, formatYearMonth, getRegionName, SCOPES } from '@scopebook/emissions'
 import type { Content } from 'pdfmake/interfaces'
 import type { TotalsByScope } from '../../totals/totals-service'
-import type { FacilityResult } from '../report-snapshot'
+import type { FacilityResult, ReportSnapshot } from '../report-snapshot'
 import {
   buildCaptionedCell,
   buildHeading,
+  buildNote,
   buildSubheading,
   buildSwatchLabel,
   buildTable,
@@ -18,6 +19,12 @@ import { COLORS, SCOPE_COLORS } from './theme'
 
 const CHARTED_FACILITY_COUNT = 10
 const BAR_WIDTH = 235
+/** About a page. A longer table would push the method and the approval record to the back. */
+const MAX_INLINE_FACILITY_COUNT = 20
+
+export function hasFacilityAppendix({ facilities }: ReportSnapshot): boolean {
+  return facilities.length > MAX_INLINE_FACILITY_COUNT
+}
 
 function buildMonths({ snapshot: { months } }: ReportContext): Content {
   const maxCo2eKg = Math.max(...months.map(({ co2eKg }) => co2eKg ?? 0))
@@ -99,22 +106,19 @@ function buildFacilityTable({ snapshot, edition }: ReportContext): Content {
   const { facilities, totals, totalsByScope } = snapshot
   const titles = [...SCOPES.map((scope) => getShortLabel(edition, scope)), 'Total']
   const totalCells = ['Total', ...listScopeCells(totalsByScope), formatTonnes(totals.co2eKg), '']
-  return [
-    buildSubheading('All facilities', 150),
-    buildTable(
-      [
-        { title: '\nFacility' },
-        ...titles.map((title) => ({
-          title: `${title}\ntCO₂e`,
-          width: 66,
-          isNumeric: true,
-          isBold: title === 'Total',
-        })),
-        { title: 'kg CO₂e\nper m²', width: 50, isNumeric: true },
-      ],
-      [...facilities.map(buildFacilityRow), { variant: 'total', cells: totalCells }],
-    ),
-  ]
+  return buildTable(
+    [
+      { title: '\nFacility' },
+      ...titles.map((title) => ({
+        title: `${title}\ntCO₂e`,
+        width: 66,
+        isNumeric: true,
+        isBold: title === 'Total',
+      })),
+      { title: 'kg CO₂e\nper m²', width: 50, isNumeric: true },
+    ],
+    [...facilities.map(buildFacilityRow), { variant: 'total', cells: totalCells }],
+  )
 }
 
 export function buildBreakdownSection(context: ReportContext): Content {
@@ -122,6 +126,13 @@ export function buildBreakdownSection(context: ReportContext): Content {
     buildHeading('3', 'Months and facilities', 260),
     buildMonths(context),
     buildFacilityChart(context),
-    buildFacilityTable(context),
+    hasFacilityAppendix(context.snapshot)
+      ? buildNote('Appendix D lists every facility.')
+      : [buildSubheading('All facilities', 150), buildFacilityTable(context)],
   ]
+}
+
+export function buildFacilityAppendix(context: ReportContext): Content {
+  if (!hasFacilityAppendix(context.snapshot)) return []
+  return [buildHeading('D', 'All facilities'), buildFacilityTable(context)]
 }

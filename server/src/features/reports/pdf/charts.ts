@@ -81,6 +81,13 @@ interface ColumnPoint {
 const MAX_LABEL_COUNT = 16
 const LABEL_CHARACTER_WIDTH = 4.3
 
+/** Has a background, so that no grid line strikes through the value. */
+function buildValueLabel(x: number, y: number, text: string): string {
+  const width = LABEL_CHARACTER_WIDTH * text.length + 3
+  const background = `<rect x="${x - width / 2}" y="${y - 6.5}" width="${width}" height="8" fill="${COLORS.card}"/>`
+  return background + buildLabel(x, y, text)
+}
+
 function buildColumnChart(points: ColumnPoint[], height: number): Content {
   const maxKg = Math.max(...points.flatMap((point) => [point.co2eKg ?? 0, point.pathCo2eKg ?? 0]))
   const stepKg = getAxisStep(maxKg)
@@ -115,7 +122,7 @@ function buildColumnChart(points: ColumnPoint[], height: number): Content {
     const valueKg = co2eKg ?? (index === points.length - 1 ? pathCo2eKg : null)
     if (typeof valueKg !== 'number' || labelInterval > 1 || labelWidth > slotWidth) return ''
     const y = getY(Math.max(valueKg, pathCo2eKg ?? 0)) - 4
-    return buildLabel(getX(index), y, formatAxisValue(valueKg))
+    return buildValueLabel(getX(index), y, formatAxisValue(valueKg))
   })
   const pathPoints = points.flatMap(({ pathCo2eKg }, index) =>
     typeof pathCo2eKg === 'number' ? [`${getX(index)},${getY(pathCo2eKg)}`] : [],

@@ -10,7 +10,8 @@ import type { ReportSnapshot } from '../report-snapshot'
 import { buildAppendices } from './appendices'
 import { buildApprovalSection, buildQualitySection } from './assurance-sections'
 import { buildBaseYearSection } from './base-year-section'
-import { buildBreakdownSection } from './breakdown-section'
+import { buildNote } from './blocks'
+import { buildBreakdownSection, buildFacilityAppendix } from './breakdown-section'
 import { buildMark } from './charts'
 import { buildCover, buildCoverBackground } from './cover'
 import type { Edition } from './edition'
@@ -18,8 +19,7 @@ import { GHG_PROTOCOL_EDITION } from './ghg-protocol-edition'
 import { ISO_EDITION } from './iso-edition'
 import { buildMethodSection } from './method-section'
 import { buildOrganisationSection } from './organisation-section'
-import type { ReportContext } from './report-context'
-import type { ReportRecord } from './report-record'
+import type { PrintableReport, ReportContext } from './report-context'
 import { buildResultsSection } from './results-section'
 import { buildSummary } from './summary'
 import { COLORS, FONT_FAMILY, PAGE, STYLES } from './theme'
@@ -34,6 +34,9 @@ const WATERMARK_COLORS: Partial<Record<ReportStatus, string>> = {
   rejected: COLORS.dangerWatermark,
   voided: COLORS.dangerWatermark,
 }
+
+const TRANSLITERATION_NOTE =
+  'Text between ‹ and › is transliterated from a script that this report cannot print. Scopebook holds the original.'
 
 function buildWatermark(status: ReportStatus): Watermark | undefined {
   const color = WATERMARK_COLORS[status]
@@ -70,11 +73,9 @@ function buildPageFooter({ snapshot, record }: ReportContext, pageLabel: string)
   }
 }
 
-export function buildReportDocument(
-  snapshot: ReportSnapshot,
-  record: ReportRecord,
-): TDocumentDefinitions {
-  const context = { snapshot, record, edition: EDITIONS[snapshot.period.standard] }
+export function buildReportDocument(report: PrintableReport): TDocumentDefinitions {
+  const { snapshot, record } = report
+  const context = { ...report, edition: EDITIONS[snapshot.period.standard] }
   return {
     info: {
       title: `Greenhouse gas emissions report ${formatPeriodLabel(snapshot.period)}`,
@@ -98,6 +99,7 @@ export function buildReportDocument(
       buildSummary(context),
       { text: 'Contents', style: 'heading', marginBottom: 10, pageBreak: 'before' },
       { toc: {} },
+      report.hasTransliteration ? buildNote(TRANSLITERATION_NOTE) : [],
       buildOrganisationSection(context),
       buildResultsSection(context),
       buildBreakdownSection(context),
@@ -106,6 +108,7 @@ export function buildReportDocument(
       buildQualitySection(context),
       buildApprovalSection(context),
       buildAppendices(snapshot),
+      buildFacilityAppendix(context),
     ],
   }
 }

@@ -24,6 +24,8 @@ export interface Edition {
   /** Rows of label, bar, tCO₂e and share. */
   listResultRows: (snapshot: ReportSnapshot) => Row[]
   getMappingLabel: (result: CategoryResult) => string
+  /** Names the emissions that a target covers, such as "Scopes 1 and 2". */
+  formatScopes: (scopes: Scope[]) => string
 }
 
 export const RESULT_BAR_WIDTH = 100
@@ -34,6 +36,10 @@ export function getShortLabel({ groups }: Edition, scope: Scope): string {
 
 export function getScopeTotal(totals: TotalsByScope, scope: Scope): number {
   return totals[`s${scope}`]
+}
+
+export function hasScopeEntries({ categories }: ReportSnapshot, scope: Scope): boolean {
+  return categories.some((result) => result.scope === scope)
 }
 
 export function calculateScopePercentages(totals: TotalsByScope): number[] | null {

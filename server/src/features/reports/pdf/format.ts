@@ -10,6 +10,7 @@ export const { formatExact, formatFixed, formatSignificant, formatTonnes } =
   createNumberFormatter('.')
 
 export const NO_VALUE = '–'
+export const NOT_QUANTIFIED = 'Not quantified'
 
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${formatIsoDate(startDate)} – ${formatIsoDate(endDate)}`

@@ -1,4 +1,5 @@
 import {
+  formatScopes,
   RESULT_GROUPS,
   SCOPE_3_CATEGORY_LABELS,
   SCOPE_DETAILS,
@@ -10,11 +11,12 @@ import { buildIndentedCell, buildSwatchLabel, type Row } from './blocks'
 import {
   calculateScopePercentages,
   getScopeTotal,
+  hasScopeEntries,
   listSourceRows,
   sumCategories,
   type Edition,
 } from './edition'
-import { formatShare, formatTonnes, NO_VALUE } from './format'
+import { formatShare, formatTonnes, NO_VALUE, NOT_QUANTIFIED } from './format'
 import { SCOPE_COLORS } from './theme'
 
 function listScope3Rows(snapshot: ReportSnapshot): Row[] {
@@ -35,10 +37,9 @@ function listResultRows(snapshot: ReportSnapshot): Row[] {
   function buildScopeRow(scope: Scope, description: string): Row {
     const co2eKg = getScopeTotal(totalsByScope, scope)
     const label = buildSwatchLabel(SCOPE_COLORS[scope], `Scope ${scope}: ${description}`)
-    const figures =
-      listResults(scope).length > 0
-        ? [formatTonnes(co2eKg), formatShare(percentages?.[scope - 1], co2eKg)]
-        : ['Not quantified', NO_VALUE]
+    const figures = hasScopeEntries(snapshot, scope)
+      ? [formatTonnes(co2eKg), formatShare(percentages?.[scope - 1], co2eKg)]
+      : [NOT_QUANTIFIED, NO_VALUE]
     return { variant: 'group', cells: [label, '', ...figures] }
   }
 
@@ -53,7 +54,7 @@ function listResultRows(snapshot: ReportSnapshot): Row[] {
     ...listSourceRows(snapshot, listResults(1), 1),
     buildScopeRow(2, 'Purchased energy, location-based'),
     ...listSourceRows(snapshot, listResults(2), 1),
-    ...(listResults(2).length > 0 ? [marketRow] : []),
+    ...(hasScopeEntries(snapshot, 2) ? [marketRow] : []),
     { variant: 'subtotal', cells: ['Scope 1 + 2', '', formatTonnes(subtotalCo2eKg), ''] },
     buildScopeRow(3, 'Value chain'),
     ...listScope3Rows(snapshot),
@@ -74,4 +75,5 @@ export const GHG_PROTOCOL_EDITION: Edition = {
   mappingNote: 'Each source of emissions was assigned to a scope as follows.',
   listResultRows,
   getMappingLabel,
+  formatScopes,
 }

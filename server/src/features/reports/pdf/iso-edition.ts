@@ -4,11 +4,12 @@ import {
   ISO_CATEGORY_LABELS,
   RESULT_GROUPS,
   type IsoCategory,
+  type Scope,
 } from '@scopebook/emissions'
 import type { ReportSnapshot } from '../report-snapshot'
 import { buildSwatchLabel, type Row } from './blocks'
 import { calculateScopePercentages, listSourceRows, sumCategories, type Edition } from './edition'
-import { formatShare, formatTonnes, NO_VALUE } from './format'
+import { formatShare, formatTonnes, NO_VALUE, NOT_QUANTIFIED } from './format'
 import { COLORS, SCOPE_COLORS } from './theme'
 
 function getCategoryLabel(isoCategory: IsoCategory): string {
@@ -33,13 +34,19 @@ function listResultRows(snapshot: ReportSnapshot): Row[] {
     const color = firstResult ? SCOPE_COLORS[firstResult.scope] : COLORS.border
     const figures = firstResult
       ? [formatTonnes(co2eKg), formatShare(percentages?.[index], co2eKg)]
-      : [{ text: 'Not quantified', bold: false, color: COLORS.mutedText }, NO_VALUE]
+      : [{ text: NOT_QUANTIFIED, bold: false, color: COLORS.mutedText }, NO_VALUE]
     const label = buildSwatchLabel(color, getCategoryLabel(isoCategory))
     return [
       { variant: 'group', cells: [label, '', ...figures] },
       ...listSourceRows(snapshot, results, 1),
     ]
   })
+}
+
+function formatScopes(scopes: Scope[]): string {
+  const numbers = scopes.map((scope) => (scope === 3 ? '3–6' : String(scope)))
+  const noun = scopes.length > 1 || scopes.includes(3) ? 'categories' : 'category'
+  return `${noun} ${new Intl.ListFormat('en-GB').format(numbers)}`
 }
 
 export const ISO_EDITION: Edition = {
@@ -52,4 +59,5 @@ export const ISO_EDITION: Edition = {
     'Each source of emissions was assigned to an ISO 14064-1 category as follows. The assignment follows common practice.',
   listResultRows,
   getMappingLabel: ({ isoCategory }) => getCategoryLabel(isoCategory),
+  formatScopes,
 }

@@ -72,14 +72,31 @@ function buildProxies({ factors, period }: ReportSnapshot): Content {
   ]
 }
 
-export function buildMethodSection({ snapshot, edition }: ReportContext): Content {
-  const { gwpSet, disclosures, categories } = snapshot
+function buildClassification({ snapshot: { categories }, edition }: ReportContext): Content {
+  const labels = [...new Set(categories.map(edition.getMappingLabel))].sort((first, second) =>
+    first.localeCompare(second, 'en', { numeric: true }),
+  )
+  const rows = labels.map((label) => {
+    const results = categories.filter((result) => edition.getMappingLabel(result) === label)
+    const sourceNames = results.map(({ category }) => CATEGORY_DETAILS[category].label)
+    return { cells: [label, sourceNames.join(', ')] }
+  })
+  return [
+    buildSubheading('Classification', 60 + rows.length * 20),
+    buildParagraph(edition.mappingNote),
+    buildTable([{ title: 'Reported under', width: 265 }, { title: 'Sources' }], rows),
+  ]
+}
+
+export function buildMethodSection(context: ReportContext): Content {
+  const { snapshot } = context
+  const { gwpSet, disclosures } = snapshot
   return [
     buildHeading('5', 'Method'),
     buildFacts([
       [
         'Calculation',
-        'Each entry is a quantity of activity multiplied by an emission factor. Where a factor gives each gas, the gases are weighted by their warming potentials. Where it gives CO₂e only, that value is used as published. Appendix A lists every factor with its source.',
+        'Each entry is a quantity of activity multiplied by an emission factor. Where a factor gives each gas, the gases are weighted by their warming potentials. Where it gives CO₂e only, that value is used as published, with its publisher’s warming potentials. Appendix A lists every factor with its source.',
       ],
       [
         'Warming potentials',
@@ -88,14 +105,7 @@ export function buildMethodSection({ snapshot, edition }: ReportContext): Conten
       ...listRefrigerantFacts(snapshot),
       ...listDisclosureFacts(snapshot, 'methodNotes', disclosures.methodNotes),
     ]),
-    buildSubheading('Classification'),
-    buildParagraph(edition.mappingNote),
-    buildTable(
-      [{ title: 'Source', width: 170 }, { title: 'Reported under' }],
-      categories.map((result) => ({
-        cells: [CATEGORY_DETAILS[result.category].label, edition.getMappingLabel(result)],
-      })),
-    ),
+    buildClassification(context),
     buildProxies(snapshot),
   ]
 }

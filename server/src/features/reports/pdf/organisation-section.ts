@@ -1,6 +1,7 @@
 import { CONSOLIDATION_APPROACH_DETAILS, getRegionName } from '@scopebook/emissions'
 import type { Content } from 'pdfmake/interfaces'
 import { buildFacts, buildHeading } from './blocks'
+import { hasFacilityAppendix } from './breakdown-section'
 import { formatCount, formatDateRange } from './format'
 import { listDisclosureFacts, type ReportContext } from './report-context'
 
@@ -38,7 +39,7 @@ export function buildOrganisationSection(context: ReportContext): Content {
       ),
       [
         'Facilities',
-        `${formatCount(facilities.length, 'facility', 'facilities')} in ${formatCount(countryCount, 'country', 'countries')}, listed in section 3.`,
+        `${formatCount(facilities.length, 'facility', 'facilities')} in ${formatCount(countryCount, 'country', 'countries')}, listed in ${hasFacilityAppendix(snapshot) ? 'appendix D' : 'section 3'}.`,
       ],
       ...listDisclosureFacts(snapshot, 'reportingBoundary', disclosures.reportingBoundary),
       ...listDisclosureFacts(snapshot, 'significanceCriteria', disclosures.significanceCriteria),

@@ -6,10 +6,15 @@ import type { Edition } from './edition'
 import type { ReportRecord } from './report-record'
 import { COLORS } from './theme'
 
-/** The input of every section. */
-export interface ReportContext {
+/** A report whose text has only characters that the font can print. */
+export interface PrintableReport {
   snapshot: ReportSnapshot
   record: ReportRecord
+  hasTransliteration: boolean
+}
+
+/** The input of every section. */
+export interface ReportContext extends PrintableReport {
   edition: Edition
 }
 
@@ -29,10 +34,22 @@ export function isPeriodUnfinished({ snapshot, record }: ReportContext): boolean
   return record.generatedAt.toISOString().slice(0, 10) < snapshot.period.endDate
 }
 
-/** A percentage change means something only between finished periods of equal length. */
+/** Counts the months from the first one with entries to the last. */
+function countRecordedSpan(hasEntriesByMonth: boolean[]): number {
+  return hasEntriesByMonth.lastIndexOf(true) - hasEntriesByMonth.indexOf(true) + 1
+}
+
+/** True if both periods cover as many months, so that missing data never reads as a change. */
 export function isComparable(context: ReportContext, other: YearResult): boolean {
-  const monthCount = listPeriodMonths(context.snapshot.period).length
-  return !isPeriodUnfinished(context) && listPeriodMonths(other).length === monthCount
+  const hasEntries = context.snapshot.months.map(({ co2eKg }) => co2eKg !== null)
+  const otherHasEntries = listPeriodMonths(other).map(({ month }) =>
+    other.recordedMonths.includes(month),
+  )
+  return (
+    !isPeriodUnfinished(context) &&
+    hasEntries.length === otherHasEntries.length &&
+    countRecordedSpan(hasEntries) === countRecordedSpan(otherHasEntries)
+  )
 }
 
 export function getConformanceStatement({ snapshot, edition }: ReportContext): string {

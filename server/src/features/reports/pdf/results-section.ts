@@ -18,7 +18,7 @@ import {
   type Row,
 } from './blocks'
 import { getScopeTotal, getShortLabel, RESULT_BAR_WIDTH } from './edition'
-import { formatQuantity, formatSignificant, formatTonnes, NO_VALUE } from './format'
+import { formatQuantity, formatSignificant, formatTonnes, NO_VALUE, NOT_QUANTIFIED } from './format'
 import type { ReportContext } from './report-context'
 import { COLORS } from './theme'
 
@@ -144,7 +144,7 @@ function buildMemoItems({ snapshot: { factors } }: ReportContext): Content {
   const items = [
     ['Biogenic CO₂', 'From burning biomass and biofuels', formatAmount(biogenicCo2Kg, 'tCO₂')],
     ['Non-Kyoto gases', 'Refrigerants such as R-22', formatAmount(nonKyotoCo2eKg, 'tCO₂e')],
-    ['Removals', 'Greenhouse gases taken out of the atmosphere', 'Not quantified'],
+    ['Removals', 'Greenhouse gases taken out of the atmosphere', NOT_QUANTIFIED],
   ]
   return [
     buildSubheading('Reported outside the total'),

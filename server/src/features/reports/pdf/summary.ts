@@ -7,7 +7,12 @@ import {
 import type { Column, Content } from 'pdfmake/interfaces'
 import { buildCallout, buildNote, buildSwatchLabel } from './blocks'
 import { buildBar, buildDonut, buildMonthlyChart } from './charts'
-import { calculateScopePercentages, getScopeTotal, listScopeSegments } from './edition'
+import {
+  calculateScopePercentages,
+  getScopeTotal,
+  hasScopeEntries,
+  listScopeSegments,
+} from './edition'
 import {
   formatChange,
   formatCount,
@@ -16,6 +21,8 @@ import {
   formatRatio,
   formatShare,
   formatTonnes,
+  NO_VALUE,
+  NOT_QUANTIFIED,
 } from './format'
 import { isComparable, isPeriodUnfinished, type ReportContext } from './report-context'
 import { COLORS, SCOPE_COLORS } from './theme'
@@ -34,7 +41,7 @@ function buildTitle(text: string, unit = 'tCO₂e'): Content {
 }
 
 function describePeriod(context: ReportContext): string {
-  const { comparisons, period, totals } = context.snapshot
+  const { comparisons, period, totals, gwpSet } = context.snapshot
   const { previousYear } = comparisons
   if (isPeriodUnfinished(context)) {
     return `The period had not ended on ${formatDate(context.record.generatedAt)}, when this report was generated.`
@@ -43,7 +50,8 @@ function describePeriod(context: ReportContext): string {
     return formatDateRange(period)
   }
   const change = formatChange(previousYear.co2eKg, totals.co2eKg)
-  return `${change} against ${formatPeriodLabel(previousYear)} (${formatTonnes(previousYear.co2eKg)} tCO₂e)`
+  const gwpNote = previousYear.gwpSetId === gwpSet.id ? '' : ` under ${previousYear.gwpSetId}`
+  return `${change} against ${formatPeriodLabel(previousYear)} (${formatTonnes(previousYear.co2eKg)} tCO₂e${gwpNote})`
 }
 
 function buildHeadline(context: ReportContext): Content {
@@ -71,16 +79,20 @@ function buildHeadline(context: ReportContext): Content {
   )
 }
 
-function buildSplit({ snapshot: { totalsByScope }, edition }: ReportContext): Content {
+function buildSplit({ snapshot, edition }: ReportContext): Content {
+  const { totalsByScope } = snapshot
   const segments = listScopeSegments(totalsByScope)
   const percentages = calculateScopePercentages(totalsByScope)
   const columns = SCOPES.map((scope, index): Column => {
     const co2eKg = getScopeTotal(totalsByScope, scope)
+    const [share, amount] = hasScopeEntries(snapshot, scope)
+      ? [formatShare(percentages?.[index], co2eKg), `${formatTonnes(co2eKg)} tCO₂e`]
+      : [NO_VALUE, NOT_QUANTIFIED]
     const label: Content = [
       { text: edition.groups[scope].label, bold: true },
       { text: edition.groups[scope].summary, color: COLORS.mutedText },
-      { text: formatShare(percentages?.[index], co2eKg), fontSize: 22, bold: true, marginTop: 4 },
-      `${formatTonnes(co2eKg)} tCO₂e`,
+      { text: share, fontSize: 22, bold: true, marginTop: 4 },
+      amount,
     ]
     return { width: 125, stack: [buildSwatchLabel(SCOPE_COLORS[scope], label)], marginTop: 11 }
   })
@@ -107,8 +119,11 @@ function buildTopSources({ snapshot: { categories } }: ReportContext): Content {
 
 function buildKeyFacts({ snapshot, edition }: ReportContext): Content {
   const { totals, gwpSet, disclosures, scope2MarketCo2eKg } = snapshot
+  const marketText = hasScopeEntries(snapshot, 2)
+    ? `${formatTonnes(scope2MarketCo2eKg)} tCO₂e`
+    : NOT_QUANTIFIED
   const facts = [
-    [`${edition.groups[2].label}, market-based`, `${formatTonnes(scope2MarketCo2eKg)} tCO₂e`],
+    [`${edition.groups[2].label}, market-based`, marketText],
     ['From estimated data', formatRatio(totals.estimatedCo2eKg, totals.co2eKg)],
     ['Warming potentials', `IPCC ${gwpSet.id}, 100-year`],
     ['Verification', disclosures.verification ? 'See section 6' : DEFAULT_VERIFICATION_STATEMENT],
