@@ -11,25 +11,34 @@ import {
   type Row,
 } from './blocks'
 import { buildTargetChart } from './charts'
-import { getScopeTotal, type Edition } from './edition'
-import { formatChange, formatExact, formatFixed, formatTonnes, NO_VALUE } from './format'
+import { getScopeTotal, hasScopeEntries, type Edition } from './edition'
+import {
+  formatChange,
+  formatExact,
+  formatFixed,
+  formatTonnes,
+  NO_VALUE,
+  NOT_QUANTIFIED,
+} from './format'
 import { isComparable, listDisclosureFacts, type ReportContext } from './report-context'
 
 function buildComparison(context: ReportContext, baseYear: YearResult): Content {
   const { snapshot, edition } = context
-  const buildRow = (label: string, baseCo2eKg: number, co2eKg: number): Row => ({
+  const buildRow = (label: string, baseCo2eKg: number, co2eKg: number | null): Row => ({
     cells: [
       label,
       formatTonnes(baseCo2eKg),
-      formatTonnes(co2eKg),
-      isComparable(context, baseYear) ? formatChange(baseCo2eKg, co2eKg) : NO_VALUE,
+      co2eKg === null ? NOT_QUANTIFIED : formatTonnes(co2eKg),
+      co2eKg !== null && isComparable(context, baseYear)
+        ? formatChange(baseCo2eKg, co2eKg)
+        : NO_VALUE,
     ],
   })
   const scopeRows = SCOPES.map((scope) =>
     buildRow(
       `${edition.groups[scope].label}: ${edition.groups[scope].summary}`,
       getScopeTotal(baseYear.totalsByScope, scope),
-      getScopeTotal(snapshot.totalsByScope, scope),
+      hasScopeEntries(snapshot, scope) ? getScopeTotal(snapshot.totalsByScope, scope) : null,
     ),
   )
   return [

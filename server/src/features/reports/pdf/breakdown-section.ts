@@ -5,7 +5,6 @@ import type { FacilityResult, ReportSnapshot } from '../report-snapshot'
 import {
   buildCaptionedCell,
   buildHeading,
-  buildNote,
   buildSubheading,
   buildSwatchLabel,
   buildTable,
@@ -127,7 +126,7 @@ export function buildBreakdownSection(context: ReportContext): Content {
     buildMonths(context),
     buildFacilityChart(context),
     hasFacilityAppendix(context.snapshot)
-      ? buildNote('Appendix D lists every facility.')
+      ? []
       : [buildSubheading('All facilities', 150), buildFacilityTable(context)],
   ]
 }

@@ -190,7 +190,7 @@ describe('method and memo items', () => {
   })
 })
 
-describe('summary', () => {
+describe('comparisons', () => {
   async function addPreviousYear(months, periodFields) {
     const { id } = await company.admin.mutate('period.create', buildPeriodInput(2024, periodFields))
     for (const month of months) await company.createEntry({ periodId: id, month, quantity: 2000 })
@@ -206,6 +206,14 @@ describe('summary', () => {
     await addPreviousYear([1, 12])
 
     expect(await renderText()).not.toContain('against 2024')
+  })
+
+  it('does not present a scope that is no longer recorded as a reduction of 100%', async () => {
+    const { id } = await company.admin.mutate('period.create', buildPeriodInput(2024))
+    await addEntry(buildDirectFactorInput('waste', 't', 1), { periodId: id })
+    await company.saveDisclosures({ baseYear: 2024 })
+
+    expect(await renderText()).toContain('Scope 3: Value chain 1.00 Not quantified –')
   })
 
   it('does not present a scope without entries as zero emissions', async () => {
