@@ -20,16 +20,21 @@ export async function runBackOffice(...commandArguments: string[]) {
   return JSON.parse(stdout)
 }
 
-export async function fetchAuthorization({ email, password }) {
+/** Returns the tokens and the user, as the app stores them. */
+export async function fetchCredentials({ email, password }) {
   const response = await fetch(`${API_URL}/auth/login`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ email, password }),
   })
-  return { Authorization: `Bearer ${(await response.json()).accessToken}` }
+  return response.json()
 }
 
-async function addApiClient(account) {
+export async function fetchAuthorization(account) {
+  return { Authorization: `Bearer ${(await fetchCredentials(account)).accessToken}` }
+}
+
+export async function addApiClient(account) {
   const headers = await fetchAuthorization(account)
   const api = createTRPCClient<AppRouter>({
     links: [httpLink({ url: `${API_URL}/trpc`, headers })],
@@ -42,10 +47,13 @@ function generateEmail() {
 }
 
 /** Returns the first admin: `{ email, password, userId, companyId, api }`. */
-export async function createEmptyCompany() {
+export async function createEmptyCompany({
+  name = 'Test Components',
+  adminName = 'Alex Admin',
+} = {}) {
   const email = generateEmail()
-  const company = ['--name', 'Test Components', '--country', 'DE']
-  const admin = ['--admin-email', email, '--admin-name', 'Alex Admin']
+  const company = ['--name', name, '--country', 'DE']
+  const admin = ['--admin-email', email, '--admin-name', adminName]
   return addApiClient({ email, ...(await runBackOffice('create-company', ...company, ...admin)) })
 }
 
@@ -65,8 +73,8 @@ export async function createMember(admin, permissions = {}, fullName = 'Morgan M
 }
 
 /** A company with a German facility, an open 2025 period and a diesel factor of its own. */
-export async function createCompany() {
-  const admin = await createEmptyCompany()
+export async function createCompany(names = {}) {
+  const admin = await createEmptyCompany(names)
   const { api } = admin
   const facility = await api.facility.create.mutate({
     name: 'Hamburg office',
