@@ -1,7 +1,6 @@
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
-import { useColors } from '@/lib/theme/theme'
-import { FONT_FAMILIES, type Colors } from '@/lib/theme/tokens'
+import { useColorScheme, useWindowDimensions } from 'react-native'
+import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS, type Colors } from '@/lib/theme/tokens'
 import {
   isPhotoPermissionDenied,
   setPhotoPermissionDenied,
@@ -67,7 +66,7 @@ async function requestFault(url: string, fault?: string): Promise<string | null>
 /** On a wide window, puts the app in a phone-width frame with the switches beside it. */
 export function DevPanel({ apiUrl }: { apiUrl: string }): ReactElement | null {
   const { width } = useWindowDimensions()
-  const colors = useColors()
+  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS
   const isDenied = useSyncExternalStore(subscribeToPhotoPermission, isPhotoPermissionDenied)
   if (width < MIN_WINDOW_WIDTH) return null
 

@@ -48,7 +48,7 @@ export function ListRow({
         {trailing}
       </View>
       {isChecked === true && <Icon name="checkmark-circle" size={24} color="primary" />}
-      {isChecked === false && <Icon name="ellipse-outline" size={24} color="border" />}
+      {isChecked === false && <Icon name="ellipse-outline" size={24} color="muted" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   )

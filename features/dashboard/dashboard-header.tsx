@@ -1,7 +1,7 @@
 import { getShortMonthName, roundHalfUp } from '@scopebook/emissions'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Figure } from '@/components/data/figure'
 import { Icon, type IconName } from '@/components/ui/icon'
 import { PickerChip } from '@/components/ui/picker-chip'
@@ -15,6 +15,8 @@ import { useMember } from '@/lib/session/member-context'
 import type { ColorName } from '@/lib/theme/tokens'
 
 export const COMPACT_HEADER_HEIGHT = 56
+/** A narrower window has no room for the standard beside the facility chip. */
+const MIN_WIDTH_FOR_STANDARD = 360
 
 interface HeaderProps {
   /** Undefined until there are entries to show. */
@@ -78,6 +80,7 @@ export function DashboardHeader({
 }: HeaderProps & { onOpenEntries: () => void }): ReactElement {
   const { user } = useMember()
   const { formatTonnes } = useFormat()
+  const { width, fontScale } = useWindowDimensions()
   const { dashboard } = props
   return (
     <View className="rounded-b-3xl bg-brand px-4 pb-5 pt-2">
@@ -104,8 +107,13 @@ export function DashboardHeader({
           </View>
         </Pressable>
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
-        <PeriodChip appearance="brand" showsStandard />
+      <View className="flex-row gap-2">
+        <View>
+          <PeriodChip
+            appearance="brand"
+            showsStandard={width / fontScale >= MIN_WIDTH_FOR_STANDARD}
+          />
+        </View>
         <FacilityChip {...props} />
       </View>
       <Pressable
@@ -129,10 +137,10 @@ export function CompactHeader(props: HeaderProps): ReactElement {
   const { formatTonnes } = useFormat()
   return (
     <View
-      className="absolute inset-x-0 top-0 flex-row flex-wrap items-center gap-x-2 bg-brand px-4 py-1.5"
+      className="absolute inset-x-0 top-0 flex-row items-center gap-2 bg-brand px-4 py-1.5"
       style={{ minHeight: COMPACT_HEADER_HEIGHT }}
     >
-      <View className="flex-row items-baseline gap-x-1">
+      <View accessible>
         <Text variant="section" color="on-brand" maxFontSizeMultiplier={1.2}>
           {props.dashboard ? formatTonnes(props.dashboard.totalCo2eKg) : '—'}
         </Text>
@@ -140,7 +148,7 @@ export function CompactHeader(props: HeaderProps): ReactElement {
           tCO₂e
         </Text>
       </View>
-      <View className="shrink grow basis-52 flex-row justify-end gap-2">
+      <View className="flex-1 flex-row justify-end gap-2">
         <View>
           <PeriodChip appearance="brand" />
         </View>

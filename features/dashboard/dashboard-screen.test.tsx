@@ -34,11 +34,16 @@ it('draws the trend with a gap for a month without entries', async () => {
   expect(screen.getByRole('radio', { name: 'April: no entries' })).toBeOnTheScreen()
 })
 
+it('starts the trend’s tooltip on the latest month with entries', async () => {
+  await renderDashboard()
+  expect(await screen.findByText('Mar · 2.69 t')).toBeOnTheScreen()
+})
+
 it('opens the entries of the month chosen in the trend', async () => {
   await renderDashboard()
-  await press(/^March/, 'radio')
-  await press(/March 2025 · 2.69 t/)
-  expect(screen).toHavePathnameWithParams('/entries?month=3')
+  await press(/^April/, 'radio')
+  await press('April 2025 · No entries')
+  expect(screen).toHavePathnameWithParams('/entries?month=4')
 })
 
 it.each([

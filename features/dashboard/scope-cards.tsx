@@ -1,40 +1,32 @@
 import { SCOPE_DETAILS } from '@scopebook/emissions'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
-import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
 import { ScopeDot } from '@/components/data/scope-bar'
 import { Card } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { useFormat } from '@/lib/format/use-format'
-import { getScopeColorName, useColors } from '@/lib/theme/theme'
 import type { DashboardCardProps } from './card-props'
-
-const DONUT_RADIUS = 56
-const DONUT_THICKNESS = 17
+import { ScopeDonut } from './scope-donut'
 
 export function ScopeSplitCard({ dashboard, onOpenEntries }: DashboardCardProps): ReactElement {
-  const colors = useColors()
-  const { formatTonnes } = useFormat()
-  const slices = dashboard.scopes
-    .filter(({ co2eKg }) => co2eKg > 0)
-    .map(({ scope, co2eKg }) => ({ value: co2eKg, color: colors[getScopeColorName(scope)] }))
-
+  const { formatTonnes, formatExact } = useFormat()
   return (
     <Card title="By scope">
       <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
-        {slices.length > 0 && (
-          <View aria-hidden className="pointer-events-none">
-            <PieChart
-              donut
-              data={slices}
-              radius={DONUT_RADIUS}
-              innerRadius={DONUT_RADIUS - DONUT_THICKNESS}
-              innerCircleColor={colors.card}
-              strokeColor={colors.card}
-              strokeWidth={slices.length > 1 ? 2 : 0}
-            />
-          </View>
-        )}
+        <ScopeDonut scopes={dashboard.scopes}>
+          <Pressable
+            role="button"
+            onPress={() => onOpenEntries({})}
+            className="h-20 w-20 items-center justify-center active:opacity-60"
+          >
+            <Text variant="section" allowFontScaling={false}>
+              {formatExact(dashboard.entryCount)}
+            </Text>
+            <Text variant="caption" color="muted" allowFontScaling={false}>
+              {dashboard.entryCount === 1 ? 'entry' : 'entries'}
+            </Text>
+          </Pressable>
+        </ScopeDonut>
         <View className="grow basis-44">
           {dashboard.scopes.map(({ scope, co2eKg, percent }) => (
             <Pressable
@@ -96,7 +88,7 @@ export function Scope2Card({ dashboard, onOpenEntries }: DashboardCardProps): Re
         ))}
       </View>
       <Text variant="caption" color="muted">
-        Your total uses the location-based figure. The two are never added.
+        Your total counts only the location-based figure.
       </Text>
     </Card>
   )

@@ -1,19 +1,21 @@
-import { formatYearMonth, getMonthName, getShortMonthName } from '@scopebook/emissions'
+import { getMonthName, getShortMonthName } from '@scopebook/emissions'
 import { clsx } from 'clsx'
 import { useState, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 import { Card } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useFormat } from '@/lib/format/use-format'
 import { useColors } from '@/lib/theme/theme'
 import type { DashboardCardProps } from './card-props'
 import { calculateAxis, summarizeTrend, type Axis, type TrendMonth } from './trend-data'
 import { PLOT_HEIGHT, PLOT_TOP, TrendLines } from './trend-lines'
+import { TrendTooltip } from './trend-tooltip'
 
 const POINT_SIZE = 9
 const TICK_LABEL_HEIGHT = 17
+/** A point above this share of the axis leaves room for the tooltip below it. */
+const MIN_FRACTION_ABOVE_TOOLTIP = 0.42
 
 function toOffsetY(co2eKg: number, axis: Axis): number {
   return PLOT_TOP + PLOT_HEIGHT * (1 - co2eKg / axis.maxKg)
@@ -119,30 +121,6 @@ function MonthColumn({ month, axis, isSelected, onPress }: MonthColumnProps) {
   )
 }
 
-function MonthValue({ month, onPress }: { month: TrendMonth; onPress: () => void }) {
-  const { formatTonnes } = useFormat()
-  const valueText = month.co2eKg === null ? 'No entries' : `${formatTonnes(month.co2eKg)} t`
-  return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      className="min-h-11 flex-row items-center gap-2 rounded-xl bg-surface px-3 py-1 active:opacity-70"
-    >
-      <View className="flex-1">
-        <Text variant="small" weight="semibold">
-          {`${formatYearMonth(month)} · ${valueText}`}
-        </Text>
-        {month.previousCo2eKg !== null && (
-          <Text variant="caption" color="muted">
-            {`${formatTonnes(month.previousCo2eKg)} t in the previous period`}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
-    </Pressable>
-  )
-}
-
 export function TrendCard({
   dashboard: { months, previousPeriod },
   periodLabel,
@@ -151,7 +129,9 @@ export function TrendCard({
   const format = useFormat()
   const [plotWidth, setPlotWidth] = useState(0)
   const [selectedMonth, setSelectedMonth] = useState<number>()
-  const selected = months.find(({ month }) => month === selectedMonth)
+  const selected =
+    months.find(({ month }) => month === selectedMonth) ??
+    months.filter(({ co2eKg }) => co2eKg !== null).at(-1)
   const axis = calculateAxis(
     Math.max(...months.flatMap(({ co2eKg, previousCo2eKg }) => [co2eKg ?? 0, previousCo2eKg ?? 0])),
   )
@@ -168,32 +148,39 @@ export function TrendCard({
       <View className="flex-row gap-2">
         <AxisLabels axis={axis} />
         <View
-          role="radiogroup"
-          aria-label="Emissions by month"
-          className="flex-1 flex-row"
+          className="flex-1"
           onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}
         >
           <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
             {plotWidth > 0 && <TrendLines months={months} maxKg={axis.maxKg} width={plotWidth} />}
           </View>
-          {months.map((month) => (
-            <MonthColumn
-              key={month.month}
-              month={month}
-              axis={axis}
-              isSelected={month === selected}
-              onPress={() => setSelectedMonth(month === selected ? undefined : month.month)}
+          <View role="radiogroup" aria-label="Emissions by month" className="flex-row">
+            {months.map((month) => (
+              <MonthColumn
+                key={month.month}
+                month={month}
+                axis={axis}
+                isSelected={month === selected}
+                onPress={() => setSelectedMonth(month.month)}
+              />
+            ))}
+          </View>
+          {selected && (
+            <TrendTooltip
+              month={selected}
+              previousPeriodLabel={previousPeriod?.label}
+              horizontalFraction={(months.indexOf(selected) + 0.5) / months.length}
+              placement={
+                (selected.co2eKg ?? 0) > axis.maxKg * MIN_FRACTION_ABOVE_TOOLTIP ? 'bottom' : 'top'
+              }
+              onPress={() => onOpenEntries({ month: selected.month })}
             />
-          ))}
+          )}
         </View>
       </View>
-      {selected ? (
-        <MonthValue month={selected} onPress={() => onOpenEntries({ month: selected.month })} />
-      ) : (
-        <Text variant="caption" color="muted">
-          {summarizeTrend(months, format)}
-        </Text>
-      )}
+      <Text variant="caption" color="muted">
+        {summarizeTrend(months, format)}
+      </Text>
     </Card>
   )
 }

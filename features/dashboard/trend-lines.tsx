@@ -3,7 +3,7 @@ import { LineChart } from 'react-native-gifted-charts/dist/LineChart'
 import { useColors } from '@/lib/theme/theme'
 import { AXIS_SECTION_COUNT, listValueRanges, type TrendMonth } from './trend-data'
 
-export const PLOT_HEIGHT = 120
+export const PLOT_HEIGHT = 132
 export const PLOT_TOP = 10
 
 interface TrendLinesProps {

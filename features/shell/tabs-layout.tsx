@@ -32,7 +32,7 @@ export function TabsLayout(): ReactElement {
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.semibold,
           fontWeight: 'normal',
-          fontSize: 11,
+          fontSize: 10.5,
           lineHeight: 15,
         },
         tabBarStyle: {

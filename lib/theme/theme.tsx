@@ -1,14 +1,17 @@
 import type { Scope } from '@scopebook/emissions'
 import { vars } from 'nativewind'
-import type { PropsWithChildren, ReactElement } from 'react'
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react'
 import { useColorScheme, View } from 'react-native'
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens'
 
 const LIGHT_VARIABLES = vars(LIGHT_COLORS)
 const DARK_VARIABLES = vars(DARK_COLORS)
 
+/** One subscription to the system's scheme, so that classes and colour props change together. */
+const IsDarkContext = createContext(false)
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark'
+  return use(IsDarkContext)
 }
 
 /** For props that take a colour value. Views use classes such as `bg-card`. */
@@ -20,11 +23,14 @@ export function getScopeColorName(scope: Scope): `scope-${Scope}` {
   return `scope-${scope}`
 }
 
-/** Defines the colour classes for its subtree: once at the root, and again inside each `Modal`. */
+/** Defines the colours for its subtree: once at the root, and again inside each `Modal`. */
 export function ThemeRoot({ children }: PropsWithChildren): ReactElement {
+  const isDark = useColorScheme() === 'dark'
   return (
-    <View className="flex-1" style={useIsDark() ? DARK_VARIABLES : LIGHT_VARIABLES}>
-      {children}
-    </View>
+    <IsDarkContext value={isDark}>
+      <View className="flex-1" style={isDark ? DARK_VARIABLES : LIGHT_VARIABLES}>
+        {children}
+      </View>
+    </IsDarkContext>
   )
 }
