@@ -12,6 +12,9 @@ notifyManager.setNotifyFunction((notify) => act(notify))
 
 configure({ asyncUtilTimeout: 15_000 })
 
+// A query's result arrives on a timeout, which may fire between two of a test's awaits.
+notifyManager.setNotifyFunction((notify) => act(notify))
+
 // The charts and the query cache leave timeouts pending, which would fire after the test has ended.
 const pendingTimeouts = new Set()
 const nativeSetTimeout = globalThis.setTimeout

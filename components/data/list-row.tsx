@@ -5,6 +5,8 @@ import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 bg-card px-4 py-3'
+/** Applies only where a press leads to the whole title. */
+const MAX_TITLE_LINE_COUNT = 3
 
 interface ListRowProps {
   title: string
@@ -30,13 +32,18 @@ export function ListRow({
   isChecked,
   onPress,
 }: ListRowProps): ReactElement {
+  const opensDetails = onPress !== undefined && isChecked === undefined
   const content = (
     <>
       {leading}
       {/* A wide `trailing` moves below the text instead of squeezing it. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
         <View className="shrink grow basis-24">
-          <Text weight="medium" color={titleColor}>
+          <Text
+            weight="medium"
+            color={titleColor}
+            numberOfLines={opensDetails ? MAX_TITLE_LINE_COUNT : undefined}
+          >
             {title}
           </Text>
           {subtitle ? (

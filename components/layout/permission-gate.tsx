@@ -19,7 +19,7 @@ export function PermissionGate({
           icon="lock-closed-outline"
           tone="neutral"
           title="You don’t have access to this"
-          message="Ask your company admin if you need it."
+          message="Your company admin can grant it."
         />
       </ScrollContent>
     </StackScreen>

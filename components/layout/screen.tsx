@@ -79,7 +79,7 @@ export function StackScreen({
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : insets.bottom }}
     >
-      <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-2">
+      <View className="min-h-14 flex-row items-center gap-1 py-1.5 pl-1 pr-2">
         <IconButton icon="chevron-back" label="Go back" onPress={onBack} />
         <Text variant="title" role="heading" numberOfLines={2} className="flex-1">
           {title}

@@ -45,7 +45,7 @@ function trackRequests(page: Page) {
   page.on('requestfinished', (request) => pendingRequests.delete(request))
   page.on('requestfailed', (request) => pendingRequests.delete(request))
   const countPending = async () =>
-    (await page.getByRole('progressbar').count()) + pendingRequests.size
+    (await page.locator('[aria-label="Loading"]').count()) + pendingRequests.size
   return () => expect.poll(countPending, { intervals: [100] }).toBe(0)
 }
 

@@ -52,7 +52,9 @@ function CoverageContent({
       <Card title="Data coverage" accessory={badge}>
         <CoverageGrid coverage={coverage} />
       </Card>
-      {rows.length > 0 && canEdit && <OfflineWriteNotice action="change no-activity marks" />}
+      {rows.length > 0 && canEdit && (
+        <OfflineWriteNotice action="mark a month as no activity" isInline />
+      )}
       {rows.length > 0 && (
         <RowGroup>
           {visibleRows}

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
-import { OfflineBanner, OfflineWriteNotice } from '@/components/data/offline-banner'
+import { OfflineBanner } from '@/components/data/offline-banner'
 import { QueryContent, Skeleton } from '@/components/data/query-content'
 import { PAGE_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
 import { SectionLabel } from '@/components/layout/section'
@@ -65,8 +65,7 @@ export function FindingList({
 
   const header = (
     <View className="gap-3">
-      <OfflineBanner query={query} />
-      {canMark && <OfflineWriteNotice action="mark a month as no activity" />}
+      <OfflineBanner query={query} action={canMark ? 'mark a month as no activity' : undefined} />
       {findings.length > 0 && (
         <Text variant="small" color="muted">
           These are suggestions. They never stop you from saving or submitting.

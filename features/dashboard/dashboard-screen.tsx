@@ -13,16 +13,12 @@ import {
   openEntryWizard,
   type EntryFilters,
 } from '@/features/entries/entry-filters'
-import { NoEntriesState } from '@/features/entries/no-entries-state'
 import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useFacilities } from '@/features/facilities/use-facilities'
-import { LockNotice } from '@/features/periods/lock-notice'
-import { NextPeriodNotice } from '@/features/periods/next-period-notice'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
-import { QueueNotice } from '@/features/queue/queue-notice'
 import { useTRPC } from '@/lib/api/trpc'
-import { DashboardCards, DashboardSkeleton } from './dashboard-cards'
 import { COMPACT_HEADER_HEIGHT, CompactHeader, DashboardHeader } from './dashboard-header'
+import { DashboardSkeleton, PeriodContent } from './period-content'
 import { SetupCard } from './setup-card'
 
 export function DashboardScreen(): ReactElement {
@@ -46,33 +42,6 @@ export function DashboardScreen(): ReactElement {
 
   const headerProps = { dashboard, facilities, facilityId, onFacilityChange: selectFacility }
 
-  function renderContent(): ReactElement {
-    if (!period || facilities?.length === 0) {
-      return <SetupCard hasFacility={Boolean(facilities?.length)} hasPeriod={Boolean(period)} />
-    }
-    return (
-      <>
-        <LockNotice period={period} />
-        <NextPeriodNotice />
-        <QueueNotice periodId={period.id} facilityId={facilityId} />
-        <QueryContent query={query} skeleton={<DashboardSkeleton />}>
-          {(data) =>
-            data.entryCount === 0 ? (
-              <NoEntriesState period={period} facility={facility} />
-            ) : (
-              <DashboardCards
-                dashboard={data}
-                period={period}
-                facilityId={facilityId}
-                onOpenEntries={openEntries}
-              />
-            )
-          }
-        </QueryContent>
-      </>
-    )
-  }
-
   return (
     <View className="flex-1 bg-brand" style={{ paddingTop: useSafeAreaInsets().top }}>
       <BrandStatusBar />
@@ -93,7 +62,21 @@ export function DashboardScreen(): ReactElement {
           <View className="mt-2 gap-3" style={hasAddButton ? LIST_STYLE : PAGE_STYLE}>
             <OfflineBanner query={period ? query : periodsQuery} />
             <QueryContent query={periodsQuery} skeleton={<DashboardSkeleton />}>
-              {renderContent}
+              {() =>
+                period && facilities?.length !== 0 ? (
+                  <PeriodContent
+                    query={query}
+                    period={period}
+                    facility={facility}
+                    onOpenEntries={openEntries}
+                  />
+                ) : (
+                  <SetupCard
+                    hasFacility={Boolean(facilities?.length)}
+                    hasPeriod={Boolean(period)}
+                  />
+                )
+              }
             </QueryContent>
           </View>
         </ScrollView>

@@ -44,11 +44,15 @@ export function ScopeSplitCard({ dashboard, onOpenEntries }: DashboardCardProps)
                   {percent === null ? '—' : `${percent}%`}
                 </Text>
               </View>
-              <View className="flex-row flex-wrap justify-between gap-x-2 pl-4">
+              <View className="flex-row flex-wrap gap-x-2 pl-4">
                 <Text variant="caption" color="muted">
                   {SCOPE_DETAILS[scope].summary}
                 </Text>
-                <Text variant="caption" color="muted">{`${formatTonnes(co2eKg)} t`}</Text>
+                <Text
+                  variant="caption"
+                  color="muted"
+                  className="ml-auto"
+                >{`${formatTonnes(co2eKg)} t`}</Text>
               </View>
             </Pressable>
           ))}

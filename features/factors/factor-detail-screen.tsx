@@ -83,7 +83,7 @@ function AdminActions({ id }: { id: string }) {
         onPress={archiveFactor}
       />
       <Button
-        label="Correct"
+        label="Correct values"
         accessibilityLabel="Correct as a new version"
         className="flex-1"
         isDisabled={!isOnline}

@@ -11,18 +11,25 @@ import { RowGroup } from '@/components/ui/card'
 import { useFormat, type Format } from '@/lib/format/use-format'
 import { getGwpSet } from './factor-catalogue'
 
+/** A gas's mass is often derived by division, which leaves digits that the source never had. */
+const MAX_DIGIT_COUNT = 8
+
 interface ValueRow {
   label: string
   value: string
 }
 
-function listGasRows(factor: EmissionFactor, gwpSet: GwpSet, { formatExact }: Format): ValueRow[] {
+function listGasRows(
+  factor: EmissionFactor,
+  gwpSet: GwpSet,
+  { formatExact, formatSignificant }: Format,
+): ValueRow[] {
   const { refrigerant, co2eDirect } = factor
   if (!refrigerant) {
     return calculateEmissions(1, factor, gwpSet).gasLines.map(({ gas, kgPerUnit, gwp }) => ({
       label: GAS_LABELS[gas],
       value: [
-        `${formatExact(kgPerUnit)} ${gas === 'unsplit' ? 'kg CO₂e' : 'kg'}`,
+        `${formatSignificant(kgPerUnit, MAX_DIGIT_COUNT)} ${gas === 'unsplit' ? 'kg CO₂e' : 'kg'}`,
         ...(gwp === 1 ? [] : [formatExact(gwp)]),
       ].join(' × '),
     }))
