@@ -6,11 +6,12 @@ const IDLE_TIMEOUT_MS = 5 * 60_000
 
 type PoolOptions = Pick<
   NonNullable<ConstructorParameters<typeof Piscina>[0]>,
-  'maxThreads' | 'resourceLimits'
+  'minThreads' | 'maxThreads' | 'resourceLimits'
 >
 
 /**
  * Returns a function that runs the default export of the module `workerName` in a thread pool.
+ * The pool starts with its first task.
  * The module lies beside the caller's `moduleUrl`, and is an entry point in scripts/build.ts.
  */
 export function createWorkerRunner<Task, Result>(
@@ -24,8 +25,8 @@ export function createWorkerRunner<Task, Result>(
 
   function createPool(logger: Logger): Piscina<Task, Result> {
     const pool = new Piscina<Task, Result>({
-      ...options,
       minThreads: 0,
+      ...options,
       idleTimeout: IDLE_TIMEOUT_MS,
     })
     // After a thread fails to start, queued tasks wait forever unless the pool is destroyed.
