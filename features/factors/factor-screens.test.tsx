@@ -20,6 +20,12 @@ describe('the library', () => {
     expect(await screen.findByText(/DESNZ 2023 · United Kingdom/)).toBeOnTheScreen()
   })
 
+  it('says that a non-Kyoto gas is outside the total', async () => {
+    await renderApp('/factors')
+    await typeInto('Search factors', 'HCFC-141b')
+    expect(await screen.findByText(/Reported outside the total/)).toBeOnTheScreen()
+  })
+
   it('tells an editor whom to ask when nothing matches', async () => {
     await renderApp('/factors', { user: EDITOR })
     await typeInto('Search factors', 'zzzz')

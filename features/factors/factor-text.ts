@@ -50,6 +50,8 @@ export function describeOrigin(
     `${publisher} ${factor.year}${isOtherYear ? ' (other year)' : ''}`,
     `${getRegionName(factor.region)}${isRegionProxy ? ' (proxy)' : ''}`,
     ...listTagLabels(factor),
+    // Explains why the row's rate is 0.
+    ...(factor.refrigerant?.gasGroup === 'non_kyoto' ? ['Reported outside the total'] : []),
     ...(factor.archived ? ['Archived'] : []),
   ].join(' · ')
 }
