@@ -22,6 +22,19 @@ test('the dashboard leads from a slip by 1,000 to its entry', async ({ page }) =
   await expect(page).toHaveURL(`/entries/${id}`)
 })
 
+test('an unusual amount that is correct can be cleared', async ({ page }) => {
+  const { admin, createEntry } = await createCompanyWithGap()
+  await createEntry({ month: 7, quantity: 9000 })
+  await signIn(page, admin)
+  await pressButton(page, /1 thing to check/)
+  await pressButton(page, /July is 9 times the usual amount/)
+
+  await pressButton(page, 'The amount is correct')
+  await pressButton(page, 'Confirm')
+
+  await expect(getVisibleText(page, 'Nothing to check')).toBeVisible()
+})
+
 test('a missing month can be marked as no activity, and unmarked', async ({ page }) => {
   const { admin } = await createCompanyWithGap()
   await signIn(page, admin)

@@ -36,6 +36,7 @@ const KINDS: Record<Kind, { label: string; icon: IconName }> = {
   factor: { label: 'Company factors', icon: 'library-outline' },
   target: { label: 'Reduction target', icon: 'trending-down-outline' },
   no_activity: { label: 'No-activity marks', icon: 'remove-outline' },
+  confirmed_amount: { label: 'Confirmed amounts', icon: 'checkmark-outline' },
 }
 
 const KIND_OPTIONS = [

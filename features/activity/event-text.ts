@@ -23,6 +23,7 @@ const SUBJECT_NOUNS: Record<SubjectType, string> = {
   import: 'Import',
   target: 'Target',
   no_activity: 'No-activity mark',
+  confirmed_amount: 'Confirmed amount',
 }
 
 const ACTION_VERBS: Partial<Record<Action, string>> = { created: 'added', updated: 'changed' }
@@ -33,6 +34,7 @@ const SPECIAL_TITLES: Partial<Record<`${SubjectType}.${Action}`, string>> = {
   'import.created': 'Spreadsheet imported',
   'report.voided': 'Period reopened, report voided',
   'target.created': 'Target set',
+  'confirmed_amount.created': 'Unusual amount confirmed',
   'no_activity.created': 'Marked as no activity',
   'no_activity.deleted': 'No-activity mark removed',
 }
@@ -57,6 +59,7 @@ function listSubjectParts(subjectType: SubjectType, state: AuditState, format: F
         formatStateMonth(state, format),
       ]
     case 'no_activity':
+    case 'confirmed_amount':
       return [
         state.category && CATEGORY_DETAILS[state.category].label,
         state.facilityName,

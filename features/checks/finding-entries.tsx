@@ -8,9 +8,11 @@ import { RowGroup } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { getEntriesHref } from '@/features/entries/entry-filters'
 import { EntryRow } from '@/features/entries/entry-row'
+import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
 import { useTRPC } from '@/lib/api/trpc'
-import type { Entry } from '@/lib/api/types'
+import type { Entry, Period } from '@/lib/api/types'
+import { ConfirmAmountButton } from './confirm-amount-button'
 import type { Finding } from './finding-text'
 
 const SEARCHED_ENTRY_COUNT = 200
@@ -26,12 +28,14 @@ function isInvolved(entry: Entry, { factorId, details }: Finding): boolean {
 /** The entries behind a duplicate or an unusual amount, the most suspect first. */
 export function FindingEntries({
   finding,
-  periodId,
+  period,
 }: {
   finding: Finding
-  periodId: string
+  period: Period
 }): ReactElement {
   const { facilityId, category, month, details } = finding
+  const periodId = period.id
+  const { canEdit } = useEntryPermissions(period)
   const { selectPeriod } = useSelectedPeriod()
   const isTooLow = details.kind === 'unusual_amount' && details.amount < details.usualAmount
   const query = useQuery(
@@ -70,7 +74,10 @@ export function FindingEntries({
           )
         }}
       </QueryContent>
-      {details.kind === 'duplicate' && (
+      {canEdit && details.kind === 'unusual_amount' && (
+        <ConfirmAmountButton periodId={periodId} findingId={finding.id} amount={details.amount} />
+      )}
+      {canEdit && details.kind === 'duplicate' && (
         <Text variant="caption" color="muted" className="px-1">
           Not duplicates? Give each its own note, such as a receipt number.
         </Text>

@@ -91,7 +91,7 @@ export function FindingRow({ finding, period, showsFacility }: FindingRowProps):
         }
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && <FindingEntries finding={finding} periodId={period.id} />}
+      {isExpanded && <FindingEntries finding={finding} period={period} />}
     </View>
   )
 }

@@ -24,6 +24,7 @@ const LEFT_OUT_REASONS: Record<LeftOut['reason'], { label: string; icon: IconNam
   other_unit: { label: 'In another unit', icon: 'swap-horizontal-outline' },
   outside_period: { label: 'Outside the period', icon: 'calendar-outline' },
   total_or_heading: { label: 'Totals and headings', icon: 'calculator-outline' },
+  feed_in: { label: 'Sent to the grid', icon: 'sunny-outline' },
   already_exists: { label: 'Already in this period', icon: 'copy-outline' },
 }
 
@@ -96,9 +97,17 @@ export function ProblemSection({ preview }: PreviewProps): ReactElement | null {
   )
 }
 
+/** Returns "Rows 2–9, 14". */
 function describeRows({ rowCount, firstRows }: LeftOut): string {
+  const ranges: { first: number; last: number }[] = []
+  for (const row of firstRows) {
+    const range = ranges.at(-1)
+    if (range?.last === row - 1) range.last = row
+    else ranges.push({ first: row, last: row })
+  }
+  const texts = ranges.map(({ first, last }) => (first === last ? first : `${first}–${last}`))
   const ending = rowCount > firstRows.length ? ' and more' : ''
-  return `${rowCount === 1 ? 'Row' : 'Rows'} ${firstRows.join(', ')}${ending}`
+  return `${rowCount === 1 ? 'Row' : 'Rows'} ${texts.join(', ')}${ending}`
 }
 
 export function LeftOutSection({ preview }: PreviewProps): ReactElement | null {

@@ -88,6 +88,26 @@ export function toPrompt(question: ChoiceQuestion, periodYear: number, format: F
     }
   }
 
+  if (question.type === 'totalRows') {
+    return {
+      key: question.type,
+      title: `Is row ${question.row} a total of other rows?`,
+      detail: `It says “${question.value}”. Your answer applies to ${formatRows(question.rowCount)} like it.`,
+      options: [
+        {
+          title: 'Yes, leave it out',
+          subtitle: 'Other rows hold the same amounts',
+          ...bindField('hasTotalRows', true),
+        },
+        {
+          title: 'No, count it',
+          subtitle: 'It is an amount of its own',
+          ...bindField('hasTotalRows', false),
+        },
+      ],
+    }
+  }
+
   const { type, row, column, value } = question
   if (type === 'factor') {
     return {

@@ -1,8 +1,8 @@
 import {
   applyReduction,
   calculateReductionPercent,
+  getBaseCo2eKg,
   MAX_TARGET_YEAR,
-  sumScopes,
   type Scope,
   type YearTotal,
 } from '@scopebook/emissions'
@@ -34,12 +34,9 @@ export function parseReduction(
   yearTotals: YearTotal[],
   format: Format,
 ): Reduction {
-  const { baseYear, scopes, measure } = values
+  const { baseYear, measure } = values
   const amount = format.parseNumber(values.amount)
-  const baseCo2eKg = sumScopes(
-    yearTotals.find(({ year }) => year === baseYear),
-    scopes,
-  )
+  const baseCo2eKg = getBaseCo2eKg(values, yearTotals)
 
   function toReduction(reductionPercent: number): Reduction {
     if (!baseCo2eKg) return { reductionPercent, hint: undefined }

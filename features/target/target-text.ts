@@ -20,7 +20,7 @@ export function describeProgress(
   format: Format,
 ): string {
   if (baseCo2eKg === null) {
-    return `${target.baseYear} has no emissions in these scopes yet. The path appears once they are entered.`
+    return `${target.baseYear} has no emissions in these scopes yet. Enter them, or state that year’s total in your report disclosures and cover every scope that you report.`
   }
   if (years[0]?.isPartial) {
     return `${target.baseYear} is not a full year, so there is no full starting point to measure from.`

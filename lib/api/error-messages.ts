@@ -29,7 +29,8 @@ const MESSAGES: Record<ErrorCode, string | ((details: Details) => string)> = {
     'This file can’t be read. Save it as CSV or as an Excel workbook (.xlsx) without a password.',
   IMPORT_UNCLOSED_QUOTE: ({ row }) =>
     `Row ${row} has a quotation mark (") that isn’t closed. Correct it and choose the file again.`,
-  IMPORT_EMPTY: 'This file has no rows with a date and a quantity.',
+  IMPORT_EMPTY:
+    'This file has no rows with a date and a quantity. Write dates like 2026-03-31 or March 2026.',
   EXPORT_TOO_MANY_ROWS: 'This period has more entries than an Excel sheet holds. Export it as CSV.',
 
   UNAUTHENTICATED: 'Your sign-in has expired. Please sign in again.',

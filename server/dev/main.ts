@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url'
 import { createDatabase } from '../src/db/client'
 import type { Dependencies } from '../src/dependencies'
 import { DEFAULT_TOKEN_LIFETIMES } from '../src/features/auth/token-service'
+import { schedulePreviewCleanup } from '../src/features/imports/preview-cleanup'
 import { createFileStore } from '../src/lib/file-store'
 import { runEntryPoint, shutDownOnSignal } from '../src/lib/process-lifecycle'
 import { prepareDatabase } from '../src/prepare-database'
@@ -47,5 +48,6 @@ await runEntryPoint(async () => {
   await once(server, 'listening')
 
   printStartupMessage((server.address() as AddressInfo).port)
+  schedulePreviewCleanup(database, logger)
   shutDownOnSignal(server, database, logger)
 })

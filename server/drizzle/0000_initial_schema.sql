@@ -75,6 +75,13 @@ CREATE TABLE "token_pairs" (
 	CONSTRAINT "token_pairs_refreshTokenHash_unique" UNIQUE("refresh_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "confirmed_amounts" (
+	"period_id" uuid NOT NULL,
+	"finding_id" text NOT NULL,
+	"amount" numeric NOT NULL,
+	CONSTRAINT "confirmed_amounts_period_id_finding_id_amount_pk" PRIMARY KEY("period_id","finding_id","amount")
+);
+--> statement-breakpoint
 CREATE TABLE "findings" (
 	"period_id" uuid NOT NULL,
 	"facility_id" uuid NOT NULL,
@@ -348,6 +355,7 @@ ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmed_amounts" ADD CONSTRAINT "confirmed_amounts_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "no_activity_marks" ADD CONSTRAINT "no_activity_marks_period_id_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."periods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "no_activity_marks" ADD CONSTRAINT "no_activity_marks_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -6,6 +6,7 @@ import { createHttpApp } from './api/http-app'
 import { readServerConfig } from './config'
 import { createDatabase } from './db/client'
 import { DEFAULT_TOKEN_LIFETIMES } from './features/auth/token-service'
+import { schedulePreviewCleanup } from './features/imports/preview-cleanup'
 import { createFileStore } from './lib/file-store'
 import { createLogger } from './lib/logger'
 import { runEntryPoint, shutDownOnSignal } from './lib/process-lifecycle'
@@ -32,6 +33,7 @@ await runEntryPoint(async () => {
       : http.createServer(app)
 
   await once(server.listen(config.PORT), 'listening')
+  schedulePreviewCleanup(database, logger)
   shutDownOnSignal(server, database, logger)
   logger.info({ address: server.address() }, 'Listening')
 })

@@ -35,6 +35,7 @@ export function buildZip(contentsByName) {
 function formatCell(value, reference) {
   if (value instanceof Date)
     return `<c r="${reference}" s="1"><v>${value / 86_400_000 + 25_569}</v></c>`
+  if (value instanceof Error) return `<c r="${reference}" t="e"><v>${value.message}</v></c>`
   if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`
   return `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`
 }

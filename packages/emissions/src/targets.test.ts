@@ -32,6 +32,35 @@ it('keeps the path level after the target year', () => {
   expect(years.at(-1)).toMatchObject({ year: 2029, pathCo2eKg: 600 })
 })
 
+describe('a disclosed base year total', () => {
+  const disclosedBase = { year: 2024, co2eKg: 10_000 }
+  const laterYear = { ...buildYear(2025, 3000), disclosedBase }
+  const fullTarget = { ...target, scopes: [1, 2, 3] }
+
+  it('is the base when that year has no entries', () => {
+    expect(calculateTargetProgress(fullTarget, [laterYear])).toMatchObject({
+      baseCo2eKg: 10_000,
+      status: { year: 2025, reductionPercent: 20, isOnTrack: true },
+    })
+  })
+
+  it("gives way to that year's entries", () => {
+    const { baseCo2eKg } = calculateTargetProgress(fullTarget, [buildYear(2024, 1000), laterYear])
+
+    expect(baseCo2eKg).toBe(6000)
+  })
+
+  it('is not the base of a target that leaves out a scope with entries', () => {
+    expect(calculateTargetProgress(target, [laterYear]).baseCo2eKg).toBeNull()
+  })
+
+  it('is not the base of another base year', () => {
+    const { baseCo2eKg } = calculateTargetProgress({ ...fullTarget, baseYear: 2023 }, [laterYear])
+
+    expect(baseCo2eKg).toBeNull()
+  })
+})
+
 it('judges progress by the latest complete year', () => {
   const yearTotals = [buildYear(2024, 1000), buildYear(2025, 950), buildYear(2026, 100, true)]
 

@@ -17,11 +17,13 @@ export interface YearTotal {
   year: number
   isPartial: boolean
   scopes: { scope: Scope; co2eKg: number }[]
+  /** The base year and its total of all scopes, if this period's disclosures state both. */
+  disclosedBase?: { year: number; co2eKg: number }
 }
 
 export interface TargetYear {
   year: number
-  /** Null without entries in the target's scopes. */
+  /** Null without entries in the target's scopes. The base year's may be its disclosed total. */
   actualCo2eKg: number | null
   /** Null while the base year has no emissions. */
   pathCo2eKg: number | null
@@ -74,9 +76,27 @@ export function applyReduction(baseCo2eKg: number, reductionPercent: number): nu
 }
 
 /** Returns null if the year has no entries in any of `scopes`. */
-export function sumScopes(yearTotal: YearTotal | undefined, scopes: Scope[]): number | null {
+function sumScopes(yearTotal: YearTotal | undefined, scopes: Scope[]): number | null {
   const covered = yearTotal?.scopes.filter(({ scope }) => scopes.includes(scope)) ?? []
   return covered.length > 0 ? sumValues(covered.map(({ co2eKg }) => co2eKg)) : null
+}
+
+/**
+ * Returns the base year's entries in `scopes` or, if it has none at all, its latest disclosed total.
+ * That total has no split by scope, so it applies only if `scopes` holds every scope with entries.
+ */
+export function getBaseCo2eKg(
+  { baseYear, scopes }: Pick<ReductionTarget, 'baseYear' | 'scopes'>,
+  yearTotals: YearTotal[],
+): number | null {
+  const baseTotal = yearTotals.find(({ year }) => year === baseYear)
+  if (baseTotal?.scopes.length) return sumScopes(baseTotal, scopes) || null
+
+  const coversInventory = yearTotals.every((total) =>
+    total.scopes.every(({ scope }) => scopes.includes(scope)),
+  )
+  const disclosing = yearTotals.filter(({ disclosedBase }) => disclosedBase?.year === baseYear)
+  return coversInventory ? (disclosing.at(-1)?.disclosedBase?.co2eKg ?? null) : null
 }
 
 /** Returns "Scope 1", "Scopes 1 and 2" or "Scopes 1, 2 and 3". */
@@ -106,24 +126,27 @@ function findStatus([base, ...laterYears]: TargetYear[]): TargetStatus | null {
   }
 }
 
+/** `yearTotals` are in ascending order of `year`. */
 export function calculateTargetProgress(
   target: ReductionTarget,
   yearTotals: YearTotal[],
 ): TargetProgress {
   const { baseYear, targetYear, reductionPercent, scopes } = target
   const totalsByYear = new Map(yearTotals.map((total) => [total.year, total]))
-  const baseCo2eKg = sumScopes(totalsByYear.get(baseYear), scopes) || null
+  const baseCo2eKg = getBaseCo2eKg(target, yearTotals)
   const recordedYears = yearTotals.filter((total) => sumScopes(total, scopes) !== null)
   const lastYear = Math.max(targetYear, ...recordedYears.map(({ year }) => year))
 
   const years = Array.from({ length: lastYear - baseYear + 1 }, (_, index) => {
     const year = baseYear + index
     const total = totalsByYear.get(year)
+    const recordedCo2eKg = sumScopes(total, scopes)
+    const isDisclosed = year === baseYear && recordedCo2eKg === null && baseCo2eKg !== null
     return {
       year,
-      actualCo2eKg: sumScopes(total, scopes),
+      actualCo2eKg: isDisclosed ? baseCo2eKg : recordedCo2eKg,
       pathCo2eKg: baseCo2eKg && calculatePathCo2eKg(target, baseCo2eKg, year),
-      isPartial: total?.isPartial ?? false,
+      isPartial: !isDisclosed && (total?.isPartial ?? false),
     }
   })
   return {

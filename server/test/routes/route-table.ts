@@ -126,6 +126,14 @@ export const ROUTES = {
     EDITORS,
     ({ entry, buildEntryInput }) => buildEntryInput({ id: entry.id }),
   ],
+  'check.confirmAmount': [
+    EDITORS,
+    async ({ admin, periodId, createEntry }) => {
+      await createEntry({ month: 12, quantity: 1e9 })
+      const { items } = await admin.query('check.list', { periodId, kind: 'unusual_amount' })
+      return { periodId, findingId: items[0].id, amount: items[0].details.amount }
+    },
+  ],
   'check.markNoActivity': [EDITORS, byEmptyMonth],
   'check.unmarkNoActivity': [EDITORS, byEmptyMonth],
 

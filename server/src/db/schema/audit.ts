@@ -13,6 +13,7 @@ export const AUDIT_SUBJECT_TYPES = [
   'import',
   'target',
   'no_activity',
+  'confirmed_amount',
 ] as const
 export type AuditSubjectType = (typeof AUDIT_SUBJECT_TYPES)[number]
 

@@ -8,6 +8,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core'
+import { decimal } from './columns'
 import { facilities } from './facilities'
 import { category } from './factors'
 import { periods } from './periods'
@@ -60,6 +61,19 @@ export const findings = pgTable(
     primaryKey({ columns: [table.periodId, table.id] }),
     index().on(table.periodId, table.facilityId, table.category),
   ],
+)
+
+/** An unusual amount that an editor confirmed. Its finding is hidden while the amount is the same. */
+export const confirmedAmounts = pgTable(
+  'confirmed_amounts',
+  {
+    periodId: uuid()
+      .notNull()
+      .references(() => periods.id),
+    findingId: text().notNull(),
+    amount: decimal().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.periodId, table.findingId, table.amount] })],
 )
 
 /**

@@ -190,6 +190,48 @@ describe('unusual amounts', () => {
   })
 })
 
+describe('a confirmed amount', () => {
+  async function createUnusualAmount() {
+    await createSeries(MONTHS_EXCEPT_JULY)
+    const entry = await company.createEntry({ month: 7, quantity: 9000.1 })
+    const [{ id, details }] = await listFindings()
+    const input = { periodId: company.period.id, findingId: id, amount: details.amount }
+    const confirm = (overrides) =>
+      company.admin.mutate('check.confirmAmount', { ...input, ...overrides })
+    return { entry, confirm }
+  }
+
+  it('stays off the list after a write to another month', async () => {
+    await (await createUnusualAmount()).confirm()
+    await company.createEntry({ month: 6, quantity: 100 })
+
+    expect(await listFindings()).toEqual([])
+  })
+
+  it('is reported again once it changes', async () => {
+    const { entry, confirm } = await createUnusualAmount()
+    await confirm()
+    await company.admin.mutate('entry.update', { ...entry, quantity: 9_000_000 })
+
+    expect(await listFindingMonths('unusual_amount')).toEqual([7])
+  })
+
+  it("must be the finding's amount", async () => {
+    const { confirm } = await createUnusualAmount()
+
+    await expect(confirm({ amount: 5 })).rejects.toMatchObject({ errorCode: 'NOT_FOUND' })
+  })
+
+  it('is audited once, also when repeated', async () => {
+    const { confirm } = await createUnusualAmount()
+    await Promise.all([confirm(), confirm()])
+
+    const { items } = await company.admin.query('audit.list', { kind: 'confirmed_amount' })
+
+    expect(items).toMatchObject([{ after: { facilityName: company.facility.name, month: 7 } }])
+  })
+})
+
 describe('the list', () => {
   it('counts the findings of each kind', async () => {
     await createSeries([1, 1, 2, 3, 4, 5, 6, 7, 8, 9])

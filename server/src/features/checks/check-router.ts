@@ -3,6 +3,8 @@ import { checkCandidate } from './candidate-service'
 import {
   candidateCheckSchema,
   candidateSchema,
+  confirmAmountSchema,
+  confirmedAmountSchema,
   coverageSchema,
   findingCountsSchema,
   findingFilterSchema,
@@ -12,6 +14,7 @@ import {
   noActivityInputSchema,
   noActivitySchema,
 } from './check-schemas'
+import { confirmAmount } from './confirmation-service'
 import { getCoverage, markNoActivity, unmarkNoActivity } from './coverage-service'
 import { countFindings, listFindings } from './finding-service'
 
@@ -35,6 +38,11 @@ export const checkRouter = createRouter({
     .input(candidateSchema)
     .output(candidateCheckSchema)
     .query(({ ctx, input }) => checkCandidate(ctx.database, ctx.actor, input)),
+
+  confirmAmount: editProcedure
+    .input(confirmAmountSchema)
+    .output(confirmedAmountSchema)
+    .mutation(({ ctx, input }) => confirmAmount(ctx.database, ctx.actor, input)),
 
   markNoActivity: editProcedure
     .input(noActivityInputSchema)

@@ -23,6 +23,13 @@ export const noActivityInputSchema = getCoverageSchema.extend({
 })
 export type NoActivityInput = z.infer<typeof noActivityInputSchema>
 
+export const confirmAmountSchema = z.object({
+  periodId: idSchema,
+  findingId: createTextSchema(1, 1000),
+  amount: z.number().positive().describe("The finding's `details.amount`, as the user saw it"),
+})
+export type ConfirmAmountInput = z.infer<typeof confirmAmountSchema>
+
 export const candidateSchema = createEntrySchema
   .pick({
     periodId: true,
@@ -110,6 +117,9 @@ export const noActivitySchema = z.object({
   month: z.int(),
 })
 export type NoActivityMark = z.infer<typeof noActivitySchema>
+
+export const confirmedAmountSchema = z.object({ findingId: z.string(), amount: z.number() })
+export type ConfirmedAmount = z.infer<typeof confirmedAmountSchema>
 
 export const candidateCheckSchema = z
   .object({

@@ -1,7 +1,7 @@
 import { fromMonthOrdinal, getCurrentMonth, toMonthOrdinal } from '@scopebook/emissions'
-import { and, count, eq, gt, lt, ne, notInArray, or, type SQL } from 'drizzle-orm'
+import { and, count, eq, gt, lt, ne, notExists, notInArray, or, type SQL } from 'drizzle-orm'
 import type { Database } from '../../db/client'
-import { facilities, factors, findings } from '../../db/schema'
+import { confirmedAmounts, facilities, factors, findings } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { getFacilityRow } from '../facilities/facility-service'
 import { getPeriodRow } from '../periods/period-access-service'
@@ -12,6 +12,7 @@ import {
   type FindingPage,
   type ListFindingsInput,
 } from './check-schemas'
+import { findingAmount } from './confirmation-service'
 import { refreshFindings } from './finding-refresh-service'
 
 /** Checks that the filter's ids are the company's, and brings their findings up to date. */
@@ -25,7 +26,10 @@ async function prepareFindings(
   await refreshFindings(database, companyId, filter)
 }
 
-/** A month is missing only once it has ended, and only where an entry can still be added. */
+/**
+ * Leaves out confirmed amounts. A month is missing only once it has ended, and only where an entry
+ * can still be added.
+ */
 function buildFindingCondition(
   database: Database,
   companyId: string,
@@ -39,10 +43,21 @@ function buildFindingCondition(
     lt(findings.monthOrdinal, toMonthOrdinal(getCurrentMonth(new Date()))),
     notInArray(findings.facilityId, archivedFacilityIds),
   )
+  const confirmations = database
+    .select()
+    .from(confirmedAmounts)
+    .where(
+      and(
+        eq(confirmedAmounts.periodId, periodId),
+        eq(confirmedAmounts.findingId, findings.id),
+        eq(confirmedAmounts.amount, findingAmount),
+      ),
+    )
   return and(
     eq(findings.periodId, periodId),
     facilityId ? eq(findings.facilityId, facilityId) : undefined,
     or(ne(findings.kind, 'missing_month'), isDue),
+    notExists(confirmations),
   )
 }
 

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { buildDirectFactorInput, createTestCompany } from '../../../test/fixtures'
 import { TEMPLATE_HEADER, downloadExport, uploadFile } from '../../../test/spreadsheets'
 import { startTestServer } from '../../../test/test-server'
+import { deleteExpiredPreviews } from './preview-cleanup'
 
 const server = await startTestServer()
 
@@ -117,16 +118,25 @@ describe('an expired preview', () => {
     await expect(commit(previewed)).rejects.toMatchObject({ errorCode: 'NOT_FOUND' })
   })
 
-  test('loses its staged entries at the next upload', async () => {
+  test('loses its staged entries at the cleanup', async () => {
     const { preview } = await createImportingCompany()
     const previewed = await preview()
     await expirePreview(previewed)
 
-    await preview()
+    await deleteExpiredPreviews(server.database)
 
     const query = sql`select from staged_entries where import_id = ${previewed.id}`
     expect((await server.database.execute(query)).rowCount).toBe(0)
   })
+})
+
+test('the cleanup keeps a preview that has not expired', async () => {
+  const { preview, commit } = await createImportingCompany()
+  const previewed = await preview()
+
+  await deleteExpiredPreviews(server.database)
+
+  expect(await commit(previewed)).toMatchObject({ entryCount: 2 })
 })
 
 describe('the same file again', () => {

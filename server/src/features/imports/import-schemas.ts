@@ -16,6 +16,7 @@ export const mappingSchema = z.strictObject({
   factorId: factorIdSchema.optional(),
   decimalSeparator: z.enum(['.', ',']).optional(),
   dateOrder: dateOrderSchema.optional(),
+  hasTotalRows: z.boolean().optional(),
   factorChoices: z
     .record(labelSchema, factorIdSchema)
     .optional()
@@ -55,6 +56,9 @@ const questionSchema = z
       .describe('Answer with decimalSeparator'),
     z.object({ type: z.literal('dateOrder'), ...exampleShape }).describe('Answer with dateOrder'),
     z
+      .object({ type: z.literal('totalRows'), row: z.int(), value: z.string(), rowCount: z.int() })
+      .describe('Answer with hasTotalRows'),
+    z
       .object({
         type: z.literal('factor'),
         key: z.string(),
@@ -85,10 +89,11 @@ const leftOutSchema = z
       'other_unit',
       'outside_period',
       'total_or_heading',
+      'feed_in',
       'already_exists',
     ]),
     rowCount: z.int(),
-    firstRows: z.array(z.int()),
+    firstRows: z.array(z.int()).describe('For the blanks of a template or export, every row'),
   })
   .meta({ id: 'ImportLeftOut' })
 export type LeftOut = z.infer<typeof leftOutSchema>

@@ -1,5 +1,5 @@
-import { count, eq, inArray, lt, sql } from 'drizzle-orm'
-import { getOnlyRow, type Database, type Transaction } from '../../db/client'
+import { count, eq, sql } from 'drizzle-orm'
+import { getOnlyRow, type Transaction } from '../../db/client'
 import { facilities, factors, imports, stagedEntries, type ImportRow } from '../../db/schema'
 import type { Dependencies } from '../../dependencies'
 import type { Actor } from '../../lib/actor'
@@ -23,16 +23,6 @@ interface PreviewRequest {
   mapping: Mapping
   fileName: string
   content: Buffer
-}
-
-/** Skips a preview that a commit has locked. */
-async function deleteExpiredPreviews(database: Database): Promise<void> {
-  const expiredIds = database
-    .select({ id: imports.id })
-    .from(imports)
-    .where(lt(imports.expiresAt, sql`now()`))
-    .for('update', { skipLocked: true })
-  await database.delete(imports).where(inArray(imports.id, expiredIds))
 }
 
 async function listFirstEntries(
@@ -120,7 +110,6 @@ export async function previewImport(
   }
   const reading = await readImportInWorker(content, context, logger)
 
-  await deleteExpiredPreviews(database)
   return database.transaction(async (transaction) => {
     const record = await transaction
       .insert(imports)

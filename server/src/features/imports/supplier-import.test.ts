@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { describe, expect, test } from 'vitest'
 import { buildDirectFactorInput, createTestCompany } from '../../../test/fixtures'
 import { buildXlsx, uploadFile } from '../../../test/spreadsheets'
 import { startTestServer } from '../../../test/test-server'
@@ -34,6 +34,12 @@ const FUEL_COLUMNS = { dateColumn: 'filled_on', quantityColumn: 'gallons' }
 function previewFile(content, unit, mapping) {
   const target = { facilityId: facility.id, factorId: factors[unit].id }
   return uploadFile(admin, period.id, content, { ...target, ...mapping })
+}
+
+const PLAIN_COLUMNS = { dateColumn: 'Date', quantityColumn: 'Use' }
+
+function previewRows(rows, mapping) {
+  return previewFile(['Date,Item,Use', ...rows].join('\n'), 'kWh', { ...PLAIN_COLUMNS, ...mapping })
 }
 
 test('without a mapping, the columns are asked for and suggested', async () => {
@@ -93,6 +99,97 @@ test('title rows and a totals row are not summed', async () => {
   ).toMatchObject({
     entries: [{ quantity: 3.5 }],
     leftOut: [{ reason: 'total_or_heading', rowCount: 1 }],
+  })
+})
+
+describe('a total with a date', () => {
+  const ITEM_ROWS = ['2025-01-10,Meter A,10', '2025-01-20,Meter B,20']
+
+  test.each([
+    ['below its rows', [...ITEM_ROWS, '2025-01-31,Monthly total,30']],
+    ['above its rows', ['2025-01-01,Zwischensumme,30', ...ITEM_ROWS]],
+    ['dated in a later month', [...ITEM_ROWS, '2025-12-31,Grand total,30']],
+    ['that was rounded', [...ITEM_ROWS, '2025-01-31,Subtotal,30.1']],
+    ['marked only by a date with no day', [...ITEM_ROWS, 'January 2025,,30']],
+  ])('%s is left out', async (_name, rows) => {
+    expect(await previewRows(rows)).toMatchObject({
+      entries: [{ month: 1, quantity: 30 }],
+      leftOut: [{ reason: 'total_or_heading', rowCount: 1 }],
+    })
+  })
+
+  test('is asked about when it is not the sum of other rows', async () => {
+    const { questions } = await previewRows([...ITEM_ROWS, '2025-01-31,TOTAL,35'])
+
+    expect(questions).toEqual([{ type: 'totalRows', row: 4, value: 'TOTAL', rowCount: 1 }])
+  })
+
+  test.each([
+    [true, 30],
+    [false, 65],
+  ])('with the answer %s gives %d', async (hasTotalRows, quantity) => {
+    const preview = await previewRows([...ITEM_ROWS, '2025-01-31,TOTAL,35'], { hasTotalRows })
+
+    expect(preview.entries).toMatchObject([{ quantity }])
+  })
+
+  test('is data when every row has the same label', async () => {
+    const { entries } = await previewRows(['2025-01,Total,10', '2025-02,Total,20'])
+
+    expect(entries).toMatchObject([{ quantity: 10 }, { quantity: 20 }])
+  })
+})
+
+test.each([
+  ['a title as wide as the header', 'Customer,ACME,Site,North\nDate,Use\n2025-01-10,10'],
+  ['a year column in German', 'Jahr;Date;Use\n2024;1;7\n2025;1;10'],
+  ['an unmapped unit column', 'Date,Use,Unit\n2025-01-10,10,kWh\n2025-01-11,7,MWh'],
+  ['a header on each page', 'Date,Use\n2025-01-10,4\nPage 2\nDate,Use\n2025-01-11,6'],
+  ['a missing reading', 'Date,Use\n2025-01-10,10\n2025-01-11,NaN'],
+])('a file with %s gives 10 kWh', async (_name, file) => {
+  expect(await previewFile(file, 'kWh', PLAIN_COLUMNS)).toMatchObject({
+    canCommit: true,
+    entries: [{ month: 1, quantity: 10 }],
+  })
+})
+
+test.each([
+  ['Date,Use,Note\n2025-01-10,1,234,\n2025-02-10,900,', 'more values than the header'],
+  ['Date,Use\n2024,\nJan,10\n2025,\nJan,20', 'The year stands on a row of its own'],
+  ['Year,Date,Use\n2024,Jan,10\n,Feb,20', 'The year is missing'],
+  ['Power\nDate,Use\n2025-01-10,10\nGas\nDate,Use\n2025-01-10,500', 'A second table'],
+])('%j is a problem: %s', async (file, cause) => {
+  const { errors } = await previewFile(file, 'kWh', PLAIN_COLUMNS)
+
+  expect(errors[0].cause).toContain(cause)
+})
+
+test.each([
+  ['Energy (Wh)', 'is in “Wh”'],
+  ['Power kW', 'is in “kW”'],
+  ['Usage (1000 kWh)', 'is in “1000”'],
+  ['MWh consumed', 'is in MWh'],
+  ['Meter reading', 'holds meter readings'],
+])('a column named %j is not summed as kWh', async (quantityColumn, cause) => {
+  const file = `Date,${quantityColumn}\n2025-01-31,105\n2025-02-28,113\n2025-03-31,120`
+  const { errors } = await previewFile(file, 'kWh', { dateColumn: 'Date', quantityColumn })
+
+  expect(errors).toMatchObject([{ row: 1, cause: expect.stringContaining(cause) }])
+})
+
+test('an unmapped unit column that holds only another unit leaves out its rows', async () => {
+  const preview = await previewFile('Date,Use,Unit\n2025-01-10,10,MWh', 'kWh', PLAIN_COLUMNS)
+
+  expect(preview.leftOut).toMatchObject([{ reason: 'other_unit', rowCount: 1 }])
+})
+
+test('electricity sent to the grid is left out', async () => {
+  const grid = await admin.mutate('factor.create', buildDirectFactorInput('electricity', 'kWh', 1))
+  const rows = ['2025-01-10,Afname Dag,10', '2025-01-10,Injectie Dag,7']
+
+  expect(await previewRows(rows, { factorId: grid.id })).toMatchObject({
+    entries: [{ quantity: 10 }],
+    leftOut: [{ reason: 'feed_in', firstRows: [3] }],
   })
 })
 

@@ -68,6 +68,10 @@ describe('problems', () => {
     [{ month: '31/02/2025' }, 'Month', '“31/02/2025” is not a month or a date.'],
     [{ factor: 'Unobtainium' }, 'Factor', 'No factor in L matches “Unobtainium”.'],
     [{ quantity: '12 barrels' }, 'Quantity', '“12 barrels” is not a number.'],
+    [{ quantity: 'n/a' }, 'Quantity', '“n/a” is not a number.'],
+    [{ quantity: 'NaN' }, 'Quantity', '“NaN” is not a number.'],
+    [{ quantity: '#N/A' }, 'Quantity', '“#N/A” is not a number.'],
+    [{ month: 'Q1', note: 'Total for the quarter' }, 'Month', '“Q1” is not a month'],
     [{ quantity: -5 }, 'Quantity', '“-5” is below zero.'],
     [{ quantity: 2e9 }, 'Quantity', 'is above the limit of 1,000,000,000.'],
     [{ unit: 'kWh' }, 'Unit', 'The quantity is in kWh, but “Test diesel” needs L.'],
@@ -109,6 +113,26 @@ test.each([
     rowCount: 1,
     leftOut: [{ reason, rowCount: 1, firstRows: [3] }],
   })
+})
+
+test('every row with no quantity is listed', async () => {
+  const { leftOut } = await previewRows(Array(7).fill(buildRow({ quantity: '' })))
+
+  expect(leftOut).toMatchObject([{ firstRows: [2, 3, 4, 5, 6, 7, 8] }])
+})
+
+test('a row whose quantity is an Excel error cell is listed', async () => {
+  const workbook = await buildXlsx({
+    Data: [HEADER_CELLS, ['Köln', 3, 'Test diesel', new Error('#DIV/0!'), 'L']],
+  })
+
+  expect((await previewFile(workbook)).leftOut).toMatchObject([{ firstRows: [2] }])
+})
+
+test('Windows-1252 is recognised by a letter late in the file', async () => {
+  const file = `${TEMPLATE_HEADER}\n${'\n'.repeat(100_000)}${buildRow()}`
+
+  expect(await previewFile(iconv.encode(file, 'windows-1252'))).toMatchObject({ canCommit: true })
 })
 
 test('a Year column completes a month', async () => {

@@ -28,6 +28,14 @@ it('reduces the base year emissions of the covered scopes only', async () => {
   expect(await getProgress()).toMatchObject({ baseCo2eKg: 2688.25, targetCo2eKg: 1344.125 })
 })
 
+it('starts from the disclosed total of a base year with no entries', async () => {
+  const values = { baseYear: 2019, baseYearCo2eKg: 525_000 }
+  await company.admin.mutate('disclosures.update', { periodId: company.period.id, values })
+  await setTarget({ baseYear: 2019 })
+
+  expect(await getProgress()).toMatchObject({ baseCo2eKg: 525_000, targetCo2eKg: 262_500 })
+})
+
 it('marks an unfinished year as partial', async () => {
   const year = new Date().getUTCFullYear() + 1
   const period = await company.admin.mutate('period.create', buildPeriodInput(year))

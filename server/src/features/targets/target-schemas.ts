@@ -60,6 +60,7 @@ export const targetOverviewSchema = z.object({
         year: z.int(),
         isPartial: z.boolean(),
         scopes: z.array(z.object({ scope: scopeSchema, co2eKg: z.number() })),
+        disclosedBase: z.object({ year: z.int(), co2eKg: z.number() }).optional(),
       }),
     )
     .describe('One per reporting period, earliest first'),

@@ -3,12 +3,13 @@ import {
   calculateTargetProgress,
   isPartialYear,
   SCOPES,
+  type Disclosures,
   type ReductionTarget,
   type YearTotal,
 } from '@scopebook/emissions'
 import { eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Database, Queryable } from '../../db/client'
-import { monthTotals, periods, reductionTargets } from '../../db/schema'
+import { disclosures, monthTotals, periods, reductionTargets } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
 import { requireFound } from '../../lib/domain-error'
 import { appendAuditEvent } from '../audit/audit-service'
@@ -30,9 +31,19 @@ async function findTarget(
   return target
 }
 
+function getDisclosedBase(disclosed: Disclosures | null): YearTotal['disclosedBase'] {
+  if (!disclosed?.baseYear || !disclosed.baseYearCo2eKg) return undefined
+  return { year: disclosed.baseYear, co2eKg: disclosed.baseYearCo2eKg }
+}
+
 async function listYearTotals(database: Queryable, companyId: string): Promise<YearTotal[]> {
   const isOwnPeriod = eq(periods.companyId, companyId)
-  const periodRows = await database.select().from(periods).where(isOwnPeriod).orderBy(periods.year)
+  const periodRows = await database
+    .select({ ...getTableColumns(periods), disclosed: disclosures.content })
+    .from(periods)
+    .leftJoin(disclosures, eq(disclosures.periodId, periods.id))
+    .where(isOwnPeriod)
+    .orderBy(periods.year)
   const scopeRows = await database
     .select({
       year: periods.year,
@@ -48,7 +59,7 @@ async function listYearTotals(database: Queryable, companyId: string): Promise<Y
 
   const listScopeRows = (year: number) => scopeRows.filter((row) => row.year === year)
   const listRecordedMonths = (year: number) => listScopeRows(year).flatMap(({ months }) => months)
-  return periodRows.map(({ year, status, ...range }) => ({
+  return periodRows.map(({ year, status, disclosed, ...range }) => ({
     year,
     isPartial: isPartialYear(
       {
@@ -60,6 +71,7 @@ async function listYearTotals(database: Queryable, companyId: string): Promise<Y
       new Date(),
     ),
     scopes: listScopeRows(year).map(({ scope, co2eKg }) => ({ scope, co2eKg })),
+    disclosedBase: getDisclosedBase(disclosed),
   }))
 }
 

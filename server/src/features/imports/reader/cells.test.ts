@@ -23,21 +23,34 @@ test.each([
   '1er mars 2025',
   '2025-03-31T23:30:00-05:00',
   '31/03/2025 11:30 PM',
+  '2025-03-31 23:30 CET',
+  '01/03/2025 - 31/03/2025',
+  'marzec 2025',
   45747,
 ])('%j is March 2025', (cell) => {
-  expect(parseMonthCell(cell, 'day_first')).toEqual({ year: 2025, month: 3 })
+  expect(parseMonthCell(cell, 'day_first')).toMatchObject({ year: 2025, month: 3 })
 })
 
 test.each([3, '03', 'Mar', 'march', 'maart'])('%j is March of no year', (cell) => {
-  expect(parseMonthCell(cell, 'day_first')).toEqual({ year: null, month: 3 })
+  expect(parseMonthCell(cell, 'day_first')).toMatchObject({ year: null, month: 3 })
 })
 
-test.each(['', 0, 13, -3, 3.5, '2025', '2025-02-29', '25-Mar', 'Q1 2025', 'Jan-Mar 2025', '06:00'])(
-  '%j is no month',
-  (cell) => {
-    expect(parseMonthCell(cell, 'day_first')).toBeNull()
-  },
-)
+test.each([
+  '',
+  0,
+  13,
+  -3,
+  3.5,
+  '2025',
+  '2025-02-29',
+  '25-Mar',
+  'Q1 2025',
+  'Jan-Mar 2025',
+  '15/02/2025 - 14/03/2025',
+  '06:00',
+])('%j is no month', (cell) => {
+  expect(parseMonthCell(cell, 'day_first')).toBeNull()
+})
 
 test.each([
   ['1,234.5', '.'],
@@ -74,7 +87,10 @@ test.each([
   ['Volume (m³)', 'm3'],
   ['usage_kwh', 'kWh'],
   ['Distance passenger km', 'passenger_km'],
-  ['kWh per hour', undefined],
+  ['MWh consumed', 'MWh'],
+  ['Usage/MWh', 'MWh'],
+  ['ConsumptionMWh', 'MWh'],
+  ['kWh per hour', 'kWh'],
   ['Usage night', undefined],
   ['Column L', undefined],
 ])('the header %j names the unit %s', (header, unit) => {

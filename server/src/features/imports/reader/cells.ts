@@ -35,7 +35,12 @@ export function toKeyword(cell: Cell): string {
 }
 
 export function isBlank(cell: Cell): boolean {
-  return typeof cell === 'string' && /^([-–—]*|#?n\/?a|null|none|nan)$/i.test(cell)
+  return /^[-–—]*$/.test(String(cell))
+}
+
+/** Also true for the placeholders that suppliers' systems write for a missing reading. */
+export function isMissingValue(cell: Cell): boolean {
+  return isBlank(cell) || /^(#?n\/?a|null|none|nan)$/i.test(String(cell))
 }
 
 export function truncateCell(cell: Cell): string {

@@ -5,13 +5,15 @@ import { normalizeText, type Cell } from './cells'
 export interface CellMonth {
   year: number | null
   month: number
+  hasDay: boolean
 }
 
 export const DATE_ORDERS: [DateOrder, DateOrder] = ['day_first', 'month_first']
 
-const LANGUAGES = ['en', 'de', 'de-AT', 'fr', 'nl', 'es', 'it', 'pt', 'sv', 'da', 'nb']
+const LANGUAGES = ['en', 'de', 'de-AT', 'fr', 'nl', 'es', 'it', 'pt', 'sv', 'da', 'nb', 'pl']
 const TIME_OF_DAY =
-  /(?:t|,? (?:at )?)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|[+-]\d\d(?::?\d\d)?)?$/
+  /(?:t|,? (?:at )?)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:z|utc|gmt|bst|[cew]es?t|[cemp][ds]t|[+-]\d\d(?::?\d\d)?)?$/
+const RANGE_SEPARATOR = / (?:-|to|bis|t\/m|au) | ?– ?/
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/
 const FILLER_WORD = /^(?:st|nd|rd|th|er|of|de)$/
 /** Excel's day numbers for the years 1982 to 2091, as they show in a cell with no date format. */
@@ -48,11 +50,12 @@ export function parseYear(text: string): number | null {
   return /^(19|20)\d\d$/.test(text) ? Number(text) : null
 }
 
-function buildMonth(yearText: string | null, month: number, dayText = '1'): CellMonth | null {
+function buildMonth(yearText: string | null, month: number, dayText?: string): CellMonth | null {
   const year = yearText === null ? null : parseYear(yearText)
   if ((yearText !== null && year === null) || !(month >= 1 && month <= 12)) return null
-  const date = new Date(Date.UTC(year ?? 2000, month - 1, Number(dayText)))
-  return dayText.length <= 2 && date.getUTCMonth() === month - 1 ? { year, month } : null
+  const date = new Date(Date.UTC(year ?? 2000, month - 1, Number(dayText ?? 1)))
+  const isValidDay = (dayText ?? '').length <= 2 && date.getUTCMonth() === month - 1
+  return isValidDay ? { year, month, hasDay: dayText !== undefined } : null
 }
 
 function parseNamedMonth(tokens: string[], nameIndex: number): CellMonth | null {
@@ -82,12 +85,11 @@ function parseDigits(tokens: string[], order: DateOrder): CellMonth | null {
     : buildMonth(third, Number(first), second)
 }
 
-/** Returns the month as written; a time of day and its zone are ignored. */
-export function parseMonthCell(cell: Cell, order: DateOrder): CellMonth | null {
-  const text = removeAccents(normalizeText(cell)).replace(TIME_OF_DAY, '').replace(WEEKDAY, '')
+function parseDate(normalizedText: string, order: DateOrder): CellMonth | null {
+  const text = normalizedText.replace(TIME_OF_DAY, '').replace(WEEKDAY, '')
   if (SERIAL_DATE.test(text)) {
     const date = new Date(EXCEL_EPOCH_MS + parseInt(text) * DAY_MS)
-    return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1 }
+    return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, hasDay: true }
   }
   if (/^-|[^\p{L}\d ,./'’-]/u.test(text)) return null
   // A whole number with decimals, such as "3.0".
@@ -99,6 +101,19 @@ export function parseMonthCell(cell: Cell, order: DateOrder): CellMonth | null {
   if (nameIndex >= 0) return parseNamedMonth(tokens, nameIndex)
   // No common convention writes the month first with dots.
   return parseDigits(tokens, text.includes('.') ? 'day_first' : order)
+}
+
+/** Returns the month as written, ignoring a time and its zone. A range must lie within one month. */
+export function parseMonthCell(cell: Cell, order: DateOrder): CellMonth | null {
+  const [start, ...ends] = removeAccents(normalizeText(cell))
+    .split(RANGE_SEPARATOR)
+    .map((text) => parseDate(text, order))
+  if (!start) return null
+  return ends.every((end) => end?.year === start.year && end.month === start.month) ? start : null
+}
+
+export function isYearCell(cell: Cell): boolean {
+  return String(cell).length === 4 && parseYear(String(cell)) !== null
 }
 
 export function isDateCell(cell: Cell): boolean {

@@ -4,13 +4,14 @@ import { idSchema } from '../../../lib/input-schemas'
 import { createEntrySchema } from '../../entries/entry-schemas'
 import { deriveEntryValues } from '../../entries/entry-values'
 import { ENTRY_HEADERS } from '../../exports/entry-headers'
-import { getCell, normalizeText, quoteCell, type Row } from './cells'
+import { getCell, isBlank, normalizeText, quoteCell, type Row } from './cells'
 import { NO_ENTRIES, type ImportContext, type ReadEntries, type ReadEntry } from './context'
 import type { FactorResolver } from './factor-resolver'
 import type { Findings } from './findings'
 import { readMarketInstrument } from './market-columns'
 import { createRowReader, type RowReader } from './row-reader'
 import { findColumn, type EntryColumns, type Table } from './tables'
+import { findTotalLabel } from './total-rows'
 import { formatUnits, parseUnitCell } from './units'
 
 const REQUIRED_COLUMNS = ['facility', 'month', 'quantity', 'unit'] as const
@@ -119,7 +120,8 @@ function readEntry(row: Row, reading: Reading): ReadEntry | undefined {
   const activity = rowReader.readActivity(row)
   if (!activity) return undefined
 
-  const { month, quantity } = activity
+  const { quantity } = activity
+  const month = activity.date?.month
   const facility = readFacility(row, reading)
   const unit = readUnit(row, reading)
   const factor = facility && unit && readFactor(row, unit, facility, reading)
@@ -142,6 +144,13 @@ function readEntry(row: Row, reading: Reading): ReadEntry | undefined {
   const entryId = getCell(row, columns.entryId)
   const sourceEntryId = entryId === '' ? null : (idSchema.safeParse(entryId).data ?? null)
   return { ...values, rowNumber: row.number, sourceEntryId }
+}
+
+/** A row that names a factor is an entry, also if its facility or note says "Total". */
+function isTotalRow(row: Row, columns: EntryColumns): boolean {
+  const hasFactor = getCell(row, columns.factor) !== '' || getCell(row, columns.factorId) !== ''
+  const cells = row.cells.filter((_cell, index) => index !== columns.note.index)
+  return !hasFactor && findTotalLabel({ ...row, cells }) !== undefined
 }
 
 /** Reads the template or Scopebook's own export: one entry a row. */
@@ -167,6 +176,10 @@ export function readEntryLayout(
       otherNumberColumns: OTHER_NUMBER_COLUMNS.map((key) => columns[key]).filter(
         ({ index }) => index !== ABSENT_INDEX,
       ),
+      isTotalRow: (row) => isTotalRow(row, columns),
+      isBlankQuantity: isBlank,
+      // A blank may be a forgotten figure, or an error cell, which the XLSX reader drops.
+      maxListedBlankCount: Infinity,
     },
     context,
     findings,

@@ -19,13 +19,17 @@ export class Findings {
     }
   }
 
-  leaveOutRow(row: Row, reason: LeftOut['reason']): undefined {
+  leaveOutRow(
+    row: Row,
+    reason: LeftOut['reason'],
+    maxListedCount = MAX_LISTED_ROW_COUNT,
+  ): undefined {
     let group = this.leftOut.find((candidate) => candidate.reason === reason)
     if (!group) {
       group = { reason, rowCount: 0, firstRows: [] }
       this.leftOut.push(group)
     }
     group.rowCount += 1
-    if (group.firstRows.length < MAX_LISTED_ROW_COUNT) group.firstRows.push(row.number)
+    if (group.firstRows.length < maxListedCount) group.firstRows.push(row.number)
   }
 }

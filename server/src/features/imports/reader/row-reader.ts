@@ -1,24 +1,26 @@
 import { LIMITS, createNumberFormatter, listPeriodMonths } from '@scopebook/emissions'
 import { getColumnLetters } from '../../../lib/spreadsheet/output-table'
-import { ENTRY_HEADERS } from '../../exports/entry-headers'
-import { getCell, isBlank, quoteCell, type Column, type Row } from './cells'
+import { getCell, quoteCell, type Cell, type Column, type Row } from './cells'
 import type { ImportContext } from './context'
 import { resolveConventions } from './conventions'
-import { isDateCell, parseMonthCell, parseYear } from './dates'
+import { isDateCell, isYearCell, parseMonthCell, parseYear, type CellMonth } from './dates'
 import type { Findings } from './findings'
 import { isNumberCell, parseNumberCell } from './numbers'
-import { findColumn, isTotalOrHeading, type Table } from './tables'
+import { findYearColumn, isRepeatedHeader, type Table } from './tables'
 
-interface ActivityColumns {
+interface RowLayout {
   dateColumn: Column
   quantityColumn: Column
   /** Numeric columns that are written in the same convention as the quantities. */
   otherNumberColumns: Column[]
+  isTotalRow: (row: Row, hasDate: boolean) => boolean
+  isBlankQuantity: (cell: Cell) => boolean
+  maxListedBlankCount?: number
 }
 
 /** A field is undefined if its cell has a problem, which has been reported. */
 interface Activity {
-  month: number | undefined
+  date: CellMonth | undefined
   quantity: number | undefined
 }
 
@@ -37,10 +39,11 @@ export function describeMaximum(maximum: number): string {
 /** Applies the rules that every layout shares. Returns undefined if the user must be asked first. */
 export function createRowReader(
   table: Table,
-  { dateColumn, quantityColumn, otherNumberColumns }: ActivityColumns,
+  layout: RowLayout,
   { mapping, period }: ImportContext,
   findings: Findings,
 ): RowReader | undefined {
+  const { dateColumn, quantityColumn, otherNumberColumns } = layout
   const numberColumns = [quantityColumn, ...otherNumberColumns]
   const { decimalSeparator, dateOrder } = resolveConventions(
     table.rows,
@@ -50,7 +53,15 @@ export function createRowReader(
   )
   if (findings.questions.length > 0) return undefined
   const periodMonths = listPeriodMonths(period)
-  const yearColumn = findColumn(table, ENTRY_HEADERS.year)
+  const yearColumn = findYearColumn(table)
+  const headerWidth = table.header?.cells.length ?? Infinity
+  // Some systems end every row, but not the header, with a delimiter.
+  const rowWidth = table.rows
+    .map(({ cells }) => cells.length)
+    .reduce((least, width) => (width >= headerWidth ? Math.min(least, width) : least), Infinity)
+  const hasYearHeadings = table.rows.some(
+    (row) => isYearCell(getCell(row, dateColumn)) && getCell(row, quantityColumn) === '',
+  )
 
   function readNumber(row: Row, column: Column, maximum: number): number | undefined {
     const cell = getCell(row, column)
@@ -83,36 +94,53 @@ export function createRowReader(
 
   /** An unquoted delimiter inside a value moves the later values into the wrong columns. */
   function reportExtraCell(row: Row): boolean {
-    const width = table.header?.cells.length ?? Infinity
-    const extraIndex = row.cells.findIndex((cell, index) => index >= width && cell !== '')
-    if (extraIndex < 0) return false
+    const extraIndex = row.cells.findIndex((cell, index) => index >= headerWidth && cell !== '')
+    const isQuantitySplit =
+      row.cells.length > rowWidth && isNumberCell(row.cells[quantityColumn.index + 1] ?? '')
+    if (extraIndex < 0 && !isQuantitySplit) return false
     findings.addProblem(
       row,
-      { name: `Column ${getColumnLetters(extraIndex)}` },
+      extraIndex < 0 ? quantityColumn : { name: `Column ${getColumnLetters(extraIndex)}` },
       'The row has more values than the header has columns. Put quotation marks around a value that contains the separator.',
     )
     return true
   }
 
+  /** Returns null if the file states no year, so that the period's applies. */
+  function readYear(row: Row): number | null | undefined {
+    if (yearColumn) {
+      const cell = getCell(row, yearColumn)
+      const cause = cell === '' ? 'The year is missing.' : `${quoteCell(cell)} is not a year.`
+      return parseYear(String(cell)) ?? findings.addProblem(row, yearColumn, cause)
+    }
+    if (!hasYearHeadings) return null
+    const cause = 'The year stands on a row of its own. Write it with each month, like March 2026.'
+    return findings.addProblem(row, dateColumn, cause)
+  }
+
   function readActivity(row: Row): Activity | undefined {
     const date = parseMonthCell(getCell(row, dateColumn), dateOrder)
-    if (!date && isTotalOrHeading(table, row)) return findings.leaveOutRow(row, 'total_or_heading')
-    if (reportExtraCell(row)) return undefined
-    if (isBlank(getCell(row, quantityColumn))) return findings.leaveOutRow(row, 'blank')
-
-    const yearCell = date?.year === null ? getCell(row, yearColumn) : ''
-    const year = date?.year ?? parseYear(String(yearCell))
-    if (yearColumn && yearCell !== '' && year === null) {
-      return findings.addProblem(row, yearColumn, `${quoteCell(yearCell)} is not a year.`)
+    if (layout.isTotalRow(row, date !== null) || (!date && isRepeatedHeader(table, row))) {
+      return findings.leaveOutRow(row, 'total_or_heading')
     }
-    const isInPeriod = periodMonths.some(
-      (candidate) => candidate.month === date?.month && candidate.year === (year ?? candidate.year),
-    )
-    if (date && !isInPeriod) return findings.leaveOutRow(row, 'outside_period')
+    if (reportExtraCell(row)) return undefined
+    if (layout.isBlankQuantity(getCell(row, quantityColumn))) {
+      return findings.leaveOutRow(row, 'blank', layout.maxListedBlankCount)
+    }
+
+    if (date) {
+      const year = date.year ?? readYear(row)
+      if (year === undefined) return undefined
+      const isInPeriod = periodMonths.some(
+        (candidate) =>
+          candidate.month === date.month && candidate.year === (year ?? candidate.year),
+      )
+      if (!isInPeriod) return findings.leaveOutRow(row, 'outside_period')
+    }
 
     const quantity = readNumber(row, quantityColumn, LIMITS.quantity)
     if (quantity === 0) return findings.leaveOutRow(row, 'zero')
-    return { month: date ? date.month : reportDate(row), quantity }
+    return { date: date ?? reportDate(row), quantity }
   }
 
   return { readActivity, readNumber }

@@ -1,5 +1,5 @@
 import type { SheetOutline } from '../import-schemas'
-import { getCell, isBlank, truncateCell, type Cell, type Column } from './cells'
+import { getCell, isMissingValue, truncateCell, type Cell, type Column } from './cells'
 import { parseMonthCell, DATE_ORDERS, isDateCell } from './dates'
 import { isNumberCell } from './numbers'
 import type { Table } from './tables'
@@ -17,7 +17,7 @@ function listValues(table: Table, column: Column): Cell[] {
   return table.rows
     .slice(0, INSPECTED_ROW_COUNT)
     .map((row) => getCell(row, column))
-    .filter((cell) => !isBlank(cell))
+    .filter((cell) => !isMissingValue(cell))
 }
 
 /** Returns the columns in which most values pass `isMatch`. */
@@ -50,7 +50,8 @@ export function outlineSheet(table: Table): SheetOutline {
   }
 }
 
-function isPhysicalUnit(cell: Cell): boolean {
+/** "Night" and "hour" more often name a tariff or an interval. */
+export function isPhysicalUnit(cell: Cell): boolean {
   const unit = parseUnitCell(cell)
-  return unit !== undefined && unit !== 'EUR' && unit !== 'USD'
+  return unit !== undefined && !['EUR', 'USD', 'room_night', 'hour'].includes(unit)
 }

@@ -7,13 +7,21 @@ import {
   type Unit,
 } from '@scopebook/emissions'
 import { deriveEntryValues } from '../../entries/entry-values'
-import { getCell, quoteCell, type Column, type Row } from './cells'
-import { NO_ENTRIES, type ImportContext, type ReadEntries, type ReadEntry } from './context'
+import { getCell, isMissingValue, quoteCell, type Column, type Row } from './cells'
+import {
+  NO_ENTRIES,
+  type ImportContext,
+  type ReadEntries,
+  type ReadEntry,
+  type SupplierRow,
+} from './context'
 import type { Findings } from './findings'
+import { excludeFeedIn, hasMeterReadings } from './meter-rows'
 import { createRowReader, describeMaximum, type RowReader } from './row-reader'
-import { filterColumns } from './sheet-outline'
-import type { Table } from './tables'
-import { findHeaderUnit, formatUnits, parseUnitCell } from './units'
+import { filterColumns, isPhysicalUnit } from './sheet-outline'
+import { findSecondTableTitle, type Table } from './tables'
+import { excludeTotals, findTotalLabel } from './total-rows'
+import { findHeaderUnit, findUnsupportedHeaderUnit, formatUnits, parseUnitCell } from './units'
 
 export interface SupplierChoice {
   table: Table
@@ -34,12 +42,17 @@ function listUnits({ rows }: Table, column: Column): Set<Unit | undefined> {
   return new Set([...new Set(rows.map((row) => getCell(row, column)))].map(parseUnitCell))
 }
 
-/** A file that gives each reading in two units is never summed whole, even if no column is mapped. */
-function findMixedUnitColumn({ table, factor }: SupplierChoice): Column | undefined {
-  return filterColumns(table, parseUnitCell).find((column) => {
+/** Finds a unit column that was not mapped, so that rows in another unit are never summed. */
+function findUnitColumn({ table, quantityColumn, factor }: SupplierChoice): Column | undefined {
+  const acceptedUnits = listAcceptedUnits(factor)
+  const mixedColumn = filterColumns(table, parseUnitCell).find((column) => {
     const units = listUnits(table, column)
-    return units.size > 1 && listAcceptedUnits(factor).some((unit) => units.has(unit))
+    return units.size > 1 && acceptedUnits.some((unit) => units.has(unit))
   })
+  if (mixedColumn || findHeaderUnit(quantityColumn.name)) return mixedColumn
+  return filterColumns(table, isPhysicalUnit).find(
+    ({ index }) => index === quantityColumn.index + 1,
+  )
 }
 
 /** Returns the one unit whose rows are summed, or undefined after reporting a mismatch. */
@@ -52,37 +65,44 @@ function selectUnit(choice: SupplierChoice, findings: Findings): Unit | undefine
   }
 
   const unit = findHeaderUnit(quantityColumn.name) ?? factor.activityUnit
-  if (acceptedUnits.includes(unit)) return unit
+  const unsupportedUnit = findUnsupportedHeaderUnit(quantityColumn.name)
+  if (!unsupportedUnit && acceptedUnits.includes(unit)) return unit
   return findings.addProblem(
     table.header ?? { number: 1 },
     quantityColumn,
-    `The column is in ${formatUnits([unit])}, but ${quoteCell(factor.name)} needs ${formatUnits(acceptedUnits)}. Choose another column or factor.`,
+    `The column is in ${unsupportedUnit ? quoteCell(unsupportedUnit) : formatUnits([unit])}, but ${quoteCell(factor.name)} needs ${formatUnits(acceptedUnits)}. Choose another column or factor.`,
   )
 }
 
-function sumByMonth(
+function readRows(
   { table, unitColumn }: SupplierChoice,
   unit: Unit,
   rowReader: RowReader,
   findings: Findings,
-): Map<number, MonthSum> {
-  const sums = new Map<number, MonthSum>()
+): SupplierRow[] {
+  const rows: SupplierRow[] = []
   for (const row of table.rows) {
-    const { month, quantity } = rowReader.readActivity(row) ?? {}
-    if (!month || !quantity) continue
+    const { date, quantity } = rowReader.readActivity(row) ?? {}
+    if (!date || !quantity) continue
 
     const unitCell = getCell(row, unitColumn)
-    if (unitColumn && unitCell === '') {
-      findings.addProblem(row, unitColumn, 'The unit is missing.')
-    } else if (unitColumn && parseUnitCell(unitCell) !== unit) {
-      findings.leaveOutRow(row, 'other_unit')
-    } else {
-      const sum = sums.get(month) ?? { firstRow: row, quantity: 0, rowCount: 0 }
-      // Rounding at each step keeps a sum of decimals exact, however many there are.
-      sum.quantity = toReliablePrecision(sum.quantity + quantity)
-      sum.rowCount += 1
-      sums.set(month, sum)
-    }
+    if (!unitColumn || parseUnitCell(unitCell) === unit) {
+      rows.push({ row, month: date.month, hasDay: date.hasDay, quantity })
+    } else if (unitCell !== '') findings.leaveOutRow(row, 'other_unit')
+    else if (findTotalLabel(row)) findings.leaveOutRow(row, 'total_or_heading')
+    else findings.addProblem(row, unitColumn, 'The unit is missing.')
+  }
+  return rows
+}
+
+function sumByMonth(rows: SupplierRow[]): Map<number, MonthSum> {
+  const sums = new Map<number, MonthSum>()
+  for (const { row, month, quantity } of rows) {
+    const sum = sums.get(month) ?? { firstRow: row, quantity: 0, rowCount: 0 }
+    // Rounding at each step keeps a sum of decimals exact, however many there are.
+    sum.quantity = toReliablePrecision(sum.quantity + quantity)
+    sum.rowCount += 1
+    sums.set(month, sum)
   }
   return sums
 }
@@ -93,17 +113,40 @@ export function readSupplierLayout(
   context: ImportContext,
   findings: Findings,
 ): ReadEntries {
-  const unitColumn = mappedChoice.unitColumn ?? findMixedUnitColumn(mappedChoice)
+  const unitColumn = mappedChoice.unitColumn ?? findUnitColumn(mappedChoice)
   const choice = { ...mappedChoice, unitColumn }
   const { table, dateColumn, quantityColumn, facilityId, factor } = choice
   const unit = selectUnit(choice, findings)
-  const columns = { dateColumn, quantityColumn, otherNumberColumns: [] }
-  const rowReader = unit && createRowReader(table, columns, context, findings)
+  const layout = {
+    dateColumn,
+    quantityColumn,
+    otherNumberColumns: [],
+    isTotalRow: (row: Row, hasDate: boolean) => !hasDate && findTotalLabel(row) !== undefined,
+    isBlankQuantity: isMissingValue,
+  }
+  const rowReader = unit && createRowReader(table, layout, context, findings)
   if (!unit || !rowReader) return NO_ENTRIES
+
+  const title = findSecondTableTitle(table)
+  if (title) {
+    const cause = 'A second table starts here. Put each table in a sheet or file of its own.'
+    findings.addProblem(title, dateColumn, cause)
+  }
+
+  const validRows = readRows(choice, unit, rowReader, findings)
+  const usageRows =
+    factor.category === 'electricity' ? excludeFeedIn(validRows, findings) : validRows
+  const rows = excludeTotals(usageRows, dateColumn, context.mapping, findings)
+  if (hasMeterReadings(rows, quantityColumn)) {
+    const cause =
+      'The column holds meter readings, which keep counting up. Choose a column with the amount used.'
+    findings.addProblem(table.header ?? { number: 1 }, quantityColumn, cause)
+    return NO_ENTRIES
+  }
 
   const entries: ReadEntry[] = []
   let rowCount = 0
-  for (const [month, sum] of sumByMonth(choice, unit, rowReader, findings)) {
+  for (const [month, sum] of sumByMonth(rows)) {
     const { firstRow, quantity } = sum
     if (quantity > LIMITS.quantity) {
       const cause = `The sum for ${getMonthName(month)} ${describeMaximum(LIMITS.quantity)}`

@@ -1,7 +1,15 @@
 import { getColumnLetters } from '../../../lib/spreadsheet/output-table'
 import { ENTRY_HEADERS, type EntryColumn } from '../../exports/entry-headers'
-import { normalizeText, toKeyword, truncateCell, type Column, type Row, type Sheet } from './cells'
-import { isDateCell, parseYear } from './dates'
+import {
+  getCell,
+  normalizeText,
+  toKeyword,
+  truncateCell,
+  type Column,
+  type Row,
+  type Sheet,
+} from './cells'
+import { isDateCell, isYearCell } from './dates'
 import { MAX_TITLE_ROW_COUNT } from './limits'
 import { isNumberCell } from './numbers'
 
@@ -16,7 +24,8 @@ export interface Table {
 export type EntryColumns = Record<EntryColumn, Column>
 
 const MAX_COLUMN_COUNT = 200
-const TOTAL_LABEL = /^(grand |sub ?-?)?(totals?|totaal|totale|sum|summe|somme|gesamt\w*)\b/
+const PAGE_LABEL = /\b(page|seite|pagina)\b/i
+const YEAR_HEADERS = ['year', 'jahr', 'jaar', 'année', 'annee', 'año', 'anno', 'ano', 'år', 'rok']
 
 function countFilledCells({ cells }: Row): number {
   return cells.filter((cell) => cell !== '').length
@@ -53,6 +62,14 @@ export function findColumn(
   )
 }
 
+export function findYearColumn({ columns, rows }: Table): Column | undefined {
+  return columns.find(
+    (column) =>
+      YEAR_HEADERS.includes(toKeyword(column.name)) &&
+      rows.some((row) => getCell(row, column) !== ''),
+  )
+}
+
 function isEntryHeader({ cells }: Row): boolean {
   const keywords = cells.map(toKeyword)
   const hasColumn = (column: EntryColumn) => keywords.includes(toKeyword(ENTRY_HEADERS[column]))
@@ -71,13 +88,10 @@ function isDataRow({ cells }: Row): boolean {
 }
 
 function isLabelRow({ cells }: Row): boolean {
-  return cells.every((cell) => {
-    const isYear = String(cell).length === 4 && parseYear(String(cell)) !== null
-    return isYear || !(isNumberCell(cell) || isDateCell(cell))
-  })
+  return cells.every((cell) => isYearCell(cell) || !(isNumberCell(cell) || isDateCell(cell)))
 }
 
-/** The header is the widest row of labels above the data, and the last of equally wide ones. */
+/** The header is the last row of labels that is as wide as the data, or else the widest one. */
 export function findSupplierTable(sheet: Sheet): Table | undefined {
   const topRows = sheet.rows.slice(0, MAX_TITLE_ROW_COUNT)
   const dataRows = topRows.filter(isDataRow)
@@ -90,17 +104,29 @@ export function findSupplierTable(sheet: Sheet): Table | undefined {
   const labelRows = topRows.filter(
     (row) => row.number < (firstDataRow?.number ?? 0) && isLabelRow(row),
   )
-  const headerWidth = Math.max(2, ...labelRows.map(countFilledCells))
+  const headerWidth = Math.min(medianWidth, Math.max(2, ...labelRows.map(countFilledCells)))
   return buildTable(
     sheet,
-    labelRows.findLast((row) => countFilledCells(row) === headerWidth),
+    labelRows.findLast((row) => countFilledCells(row) >= headerWidth),
   )
 }
 
-/** Call for a row with no valid date, so that a facility named "Total" is not taken for a sum. */
-export function isTotalOrHeading({ header }: Table, { cells }: Row): boolean {
-  const repeatsHeader = header?.cells.every(
+/** Returns the title of a second table, which stands alone above a repeat of the header. */
+export function findSecondTableTitle(table: Table): Row | undefined {
+  return table.rows.find((row, index) => {
+    const nextRow = table.rows[index + 1]
+    return (
+      countFilledCells(row) === 1 &&
+      nextRow &&
+      isRepeatedHeader(table, nextRow) &&
+      !PAGE_LABEL.test(row.cells.join(''))
+    )
+  })
+}
+
+export function isRepeatedHeader({ header }: Table, { cells }: Row): boolean {
+  if (!header) return false
+  return header.cells.every(
     (label, index) => normalizeText(label) === normalizeText(cells[index] ?? ''),
   )
-  return repeatsHeader || cells.some((cell) => TOTAL_LABEL.test(normalizeText(cell)))
 }

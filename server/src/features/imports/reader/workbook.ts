@@ -18,6 +18,10 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04')
 /** The size of an Excel sheet, which a CSV file may fill with empty cells. */
 const MAX_LINE_COUNT = 1_048_577
 const MAX_FIELD_COUNT = 16_384
+/** Detection takes about 0.3 s a megabyte, so it is given a sample. */
+const ENCODING_SAMPLE_BYTES = 32_000
+/** A comma comes last, since it may be a decimal mark. */
+const DELIMITERS = ['\t', ';', '|', ',']
 const DELIMITER = /[,;\t|]/g
 /** How suppliers keep Excel from reading a long code as a number: `="0123"`. */
 const TEXT_FORMULA = /^="(.*)"$/
@@ -36,11 +40,18 @@ function findDelimiter(text: string): string {
   const counts = lines.map((line) => line.match(DELIMITER)?.length ?? 0)
   const tableStart = counts.findIndex((count) => count >= Math.max(...counts) / 2)
   const tableLines = lines.filter((_line, index) => index >= tableStart && counts[index])
-  return Papa.parse(tableLines.join('\n'), { preview: 1 }).meta.delimiter
+  return Papa.parse(tableLines.join('\n'), { preview: 1, delimitersToGuess: DELIMITERS }).meta
+    .delimiter
+}
+
+/** The sample surrounds the first byte that is not ASCII, which tells encodings apart. */
+function sampleContent(content: Buffer): Buffer {
+  const start = Math.max(content.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0)
+  return content.subarray(start, start + ENCODING_SAMPLE_BYTES)
 }
 
 function readCsv(content: Buffer): Sheet {
-  const encoding = chardet.detect(content) ?? 'UTF-8'
+  const encoding = chardet.detect(sampleContent(content)) ?? 'UTF-8'
   if (!iconv.encodingExists(encoding)) throw createUnreadableError()
   const text = iconv.decode(content, encoding).replace(/\r\n?/g, '\n')
   if (text.includes('\0')) throw createUnreadableError()
