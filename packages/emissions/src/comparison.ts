@@ -16,19 +16,22 @@ export interface Comparison {
   changePercent: number
 }
 
-/** Returns the months between the first and the last that have a value for `key`. */
-function selectRecordedSpan(months: MonthPair[], key: 'co2eKg' | 'previousCo2eKg'): MonthPair[] {
-  const hasValues = months.map((month) => month[key] !== null)
-  return months.slice(hasValues.indexOf(true), hasValues.lastIndexOf(true) + 1)
+function isRecordedInBoth({ co2eKg, previousCo2eKg }: MonthPair): boolean {
+  return co2eKg !== null && previousCo2eKg !== null
+}
+
+function isRecordedInOne({ co2eKg, previousCo2eKg }: MonthPair): boolean {
+  return (co2eKg === null) !== (previousCo2eKg === null)
 }
 
 /**
- * Compares the span of `months` that both periods have recorded, so that data which has not been
- * entered yet never reads as a reduction. Returns null if the previous total of that span is 0.
+ * Compares the months that both periods have recorded, up to the next that only one has, so that a
+ * month which has not been entered never reads as a change. Returns null if their previous total is 0.
  */
 export function compareMonths(months: MonthPair[]): Comparison | null {
-  const previousSpan = selectRecordedSpan(months, 'previousCo2eKg')
-  const span = selectRecordedSpan(months, 'co2eKg').filter((month) => previousSpan.includes(month))
+  const startIndex = months.findIndex(isRecordedInBoth)
+  const gapIndex = months.findIndex((month, index) => index > startIndex && isRecordedInOne(month))
+  const span = months.slice(0, gapIndex < 0 ? undefined : gapIndex).filter(isRecordedInBoth)
   const [first, last] = [span[0], span.at(-1)]
   const co2eKg = sumValues(span.map((month) => month.co2eKg ?? 0))
   const previousCo2eKg = sumValues(span.map((month) => month.previousCo2eKg ?? 0))

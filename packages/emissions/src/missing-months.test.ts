@@ -37,3 +37,10 @@ it('follows the month order of a fiscal year', () => {
 
   expect(missing).toMatchObject([{ year: 2026, month: 1, reference: { year: 2025, month: 12 } }])
 })
+
+it('reports a gap in a cooling season, but not the months that were empty the year before too', () => {
+  const buildUsages = (year, months) => months.map((month) => ({ year, month, co2eKg: 1 }))
+  const usages = [...buildUsages(2024, [5, 6, 7, 8, 9]), ...buildUsages(2025, [5, 6, 8, 9])]
+
+  expect(listMissingMonths('heating_cooling', CALENDAR_YEAR, usages)).toMatchObject([{ month: 7 }])
+})

@@ -117,3 +117,17 @@ it('accepts a small new source beside a large one', () => {
 
   expect(findUnusualCandidate('stationary_fuel', candidate, buildSeries(SEASONAL_GAS))).toBeNull()
 })
+
+it('accepts the low first month of a season that repeats the year before', () => {
+  const usages = [2024, 2025].flatMap((year) =>
+    [300, 9000, 15_000, 14_000].map((quantity, index) => ({
+      year,
+      month: index + 5,
+      quantity,
+      minQuantity: quantity,
+      maxQuantity: quantity,
+    })),
+  )
+
+  expect(findUnusualAmount('heating_cooling', usages[4], usages)).toBeNull()
+})

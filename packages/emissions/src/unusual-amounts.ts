@@ -18,6 +18,8 @@ const STEADY_RISE_RATIO = 4
 const ENTRY_RATIO = 100
 /** Against all other months, so that a correct month between two slips is not reported. */
 const OVERALL_RATIO = 4
+/** An amount within this ratio of the same month a year earlier is usual. */
+const REPEAT_RATIO = 2
 const NEARBY_MONTH_COUNT = 3
 
 export interface UnusualAmount {
@@ -78,10 +80,19 @@ function findDeviation(
       months.map((month) => month[measure]),
       subject[measure],
     )
+  const yearEarlier = references.find(
+    (month) => toMonthOrdinal(month) === toMonthOrdinal(subject) - 12,
+  )
+  const repeatsLastYear = (measure: Measure) =>
+    yearEarlier !== undefined &&
+    Math.max(subject[measure] / yearEarlier[measure], yearEarlier[measure] / subject[measure]) <
+      REPEAT_RATIO
   const isAbove = (measure: Measure, ratio: number) =>
+    !repeatsLastYear(measure) &&
     subject[measure] >= getUsual(measure) * ratio &&
     subject[measure] >= getUsual(measure, references) * OVERALL_RATIO
   const isBelow = (measure: Measure, ratio: number) =>
+    !repeatsLastYear(measure) &&
     subject[measure] * ratio <= getUsual(measure) &&
     subject[measure] * OVERALL_RATIO <= getUsual(measure, references)
   const toDeviation = (basis: Deviation['basis'], measure: Measure) => ({
