@@ -77,11 +77,11 @@ describe('reviewing a file', () => {
 
   it('names the reason and rows of what is left out', async () => {
     await chooseFile([
-      buildPreview({ leftOut: [{ reason: 'other_unit', rowCount: 9, firstRows: [3, 5] }] }),
+      buildPreview({ leftOut: [{ reason: 'other_unit', rowCount: 9, firstRows: [3, 5, 6, 7] }] }),
     ])
 
     expect(await screen.findByText('In another unit')).toBeOnTheScreen()
-    expect(screen.getByText('Rows 3, 5 and more')).toBeOnTheScreen()
+    expect(screen.getByText('Rows 3, 5–7 and more')).toBeOnTheScreen()
   })
 
   it('lists the problems in place of an import button', async () => {

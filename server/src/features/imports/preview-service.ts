@@ -101,7 +101,6 @@ export async function previewImport(
   const period = await getPeriodRow(database, companyId, periodId)
   assertPeriodOpen(period)
   const context = {
-    fileName,
     mapping,
     period,
     gwpSet: await getGwpSet(database, period.gwpSetId),

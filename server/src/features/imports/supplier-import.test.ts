@@ -228,6 +228,19 @@ test('the same file with another factor is not a duplicate', async () => {
   expect(await previewFile(METER_FILE, 'm3', METER_COLUMNS)).toMatchObject({ duplicateOf: null })
 })
 
+test('a month that two files both hold is reported as a likely duplicate', async () => {
+  for (const rows of [
+    ['2025-09-10,A,4', '2025-09-11,A,6'],
+    ['2025-09-30,A,10', '2025-10-31,A,12'],
+  ]) {
+    await admin.mutate('import.commit', { importId: (await previewRows(rows)).id })
+  }
+
+  const { items } = await admin.query('check.list', { periodId: period.id, kind: 'duplicate' })
+
+  expect(items).toMatchObject([{ month: 9 }])
+})
+
 test.each(['facility', 'factor'])("another company's %s is not found", async (recordType) => {
   const other = await createTestCompany(server)
   const mapping = { ...METER_COLUMNS, [`${recordType}Id`]: other[recordType].id }

@@ -6,7 +6,6 @@ import type { Row } from './cells'
 
 /** Everything beside the file that a reader needs. Readers make no database query. */
 export interface ImportContext {
-  fileName: string
   mapping: Mapping
   period: DateRange
   gwpSet: GwpSet

@@ -23,6 +23,9 @@ import { findSecondTableTitle, type Table } from './tables'
 import { excludeTotals, findTotalLabel } from './total-rows'
 import { findHeaderUnit, findUnsupportedHeaderUnit, formatUnits, parseUnitCell } from './units'
 
+/** The same for every file, since differing notes would hide overlapping files from the duplicate check. */
+const NOTE = 'Monthly sum of a supplier’s file'
+
 export interface SupplierChoice {
   table: Table
   dateColumn: Column
@@ -153,9 +156,7 @@ export function readSupplierLayout(
       findings.addProblem(firstRow, quantityColumn, cause)
       continue
     }
-    const origin = sum.rowCount === 1 ? `Row ${firstRow.number}` : `Sum of ${sum.rowCount} rows`
-    const note = `${origin} of ${context.fileName}`
-    const fields = { facilityId, factorId: factor.id, month, quantity, unit, note }
+    const fields = { facilityId, factorId: factor.id, month, quantity, unit, note: NOTE }
     const values = deriveEntryValues(
       { ...fields, isEstimated: false, marketInstrument: null, photoKeys: [] },
       { ...context, factor },
