@@ -89,10 +89,14 @@ export function toPrompt(question: ChoiceQuestion, periodYear: number, format: F
   }
 
   if (question.type === 'totalRows') {
+    const others =
+      question.rowCount > 1
+        ? ` Your answer applies to all ${formatRows(question.rowCount)} like it.`
+        : ''
     return {
       key: question.type,
       title: `Is row ${question.row} a total of other rows?`,
-      detail: `It says “${question.value}”. Your answer applies to ${formatRows(question.rowCount)} like it.`,
+      detail: `It says “${question.value}”.${others}`,
       options: [
         {
           title: 'Yes, leave it out',
