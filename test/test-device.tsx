@@ -47,6 +47,7 @@ export async function createTestDevice(api, user, overrides = {}) {
       clearCache: jest.fn(async () => {}),
     },
     pickPhotos: jest.fn(async () => ['file:///picked.jpg']),
+    takePendingPhotos: jest.fn(async () => []),
     photoStore: createMemoryPhotoStore(),
     PhotoViewer: ({ Header, initialIndex }) => <Header imageIndex={initialIndex} />,
     openSettings: jest.fn(),

@@ -42,6 +42,7 @@ export function createBrowserAdapters(): Adapters {
     playSuccessHaptic: () => {},
     files: { ...browserFiles, clearCache: async () => clearObjectUrls() },
     pickPhotos: pickBrowserPhotos,
+    takePendingPhotos: async () => [],
     photoStore: browserPhotoStore,
     PhotoViewer: BrowserPhotoViewer,
     openSettings: openBrowserSettings,

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { buildUser } from '@/test/fixtures'
+import { createQueueTable } from '@/features/queue/queue-table'
+import { getOwnerKey } from '@/lib/storage/owner-slot'
+import { buildNewEntry, buildUser } from '@/test/fixtures'
 import { press, renderApp } from '@/test/render-app'
 
 const unlinkedUser = buildUser({ canView: false }, { companyId: null, companyName: null })
@@ -19,8 +21,13 @@ it('explains the missing permission to a member who may not view', async () => {
   expect(await screen.findByText(/don’t have access to Test Components/)).toBeOnTheScreen()
 })
 
-it('returns to sign-in on signing out', async () => {
-  await renderApp('/', { user: unlinkedUser })
+it('signs out after a warning of unsent entries', async () => {
+  const user = buildUser({ canView: false })
+  const { database } = await renderApp('/', { user })
+  await createQueueTable(database, getOwnerKey(user)).upsert(buildNewEntry())
+
   await press('Sign out')
+  await press('Sign out anyway')
+
   expect(await screen.findByLabelText('Work e-mail')).toBeOnTheScreen()
 })

@@ -8,11 +8,13 @@ import { Text } from '@/components/ui/text'
 import { getErrorMessage } from '@/lib/api/error-messages'
 import { useSessionState, useSessionStore } from '@/lib/session/session-context'
 import { AuthFrame } from './auth-frame'
+import { useSignOut } from './use-sign-out'
 
 /** For a user without a company, and for a member without view permission. */
 export function AccountStatusScreen(): ReactElement | null {
   const session = useSessionStore()
   const { user } = useSessionState()
+  const signOut = useSignOut()
   const [isRefreshing, setIsRefreshing] = useState(false)
   const [result, setResult] = useState<{ tone: 'neutral' | 'danger'; message: string }>()
   if (!user) return null
@@ -56,7 +58,7 @@ export function AccountStatusScreen(): ReactElement | null {
       </RowGroup>
       {result && <Notice {...result} />}
       <Button label="Refresh" icon="refresh" isLoading={isRefreshing} onPress={refreshStatus} />
-      <Button label="Sign out" variant="secondary" onPress={session.signOut} />
+      <Button label="Sign out" variant="secondary" onPress={signOut} />
     </AuthFrame>
   )
 }

@@ -10,6 +10,7 @@ import { createFakeApi } from '@/test/fake-api'
 import { press } from '@/test/render-app'
 import { createTestDevice } from '@/test/test-device'
 import { PhotoField } from './photo-field'
+import { usePhotoPicker } from './use-photo-picker'
 
 let api
 let adapters
@@ -20,7 +21,10 @@ beforeEach(async () => {
 
 function StatefulField({ initialPhotos }) {
   const [photos, setPhotos] = useState(initialPhotos)
-  return <PhotoField photos={photos} onChange={setPhotos} />
+  const picker = usePhotoPicker(photos.length, (addedPhotos) =>
+    setPhotos((current) => [...current, ...addedPhotos]),
+  )
+  return <PhotoField photos={photos} picker={picker} onChange={setPhotos} />
 }
 
 async function renderField(initialPhotos = []) {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@scopebook/emissions'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { ActivityIndicator, Pressable, View } from 'react-native'
 import { Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
@@ -10,6 +10,7 @@ import type { EntryPhoto } from '@/features/queue/queued-entry'
 import { useAdapters, type PhotoSource } from '@/lib/device/adapters'
 import { useColors } from '@/lib/theme/theme'
 import { PhotoGallery } from './photo-gallery'
+import type { PhotoPicker } from './use-photo-picker'
 
 const SOURCES = {
   camera: { label: 'Camera', icon: 'camera-outline', subject: 'the camera' },
@@ -18,12 +19,11 @@ const SOURCES = {
 
 interface SourceButtonProps {
   source: PhotoSource
-  /** The source whose photos are being picked or compressed. */
-  busySource: PhotoSource | undefined
-  onPress: (source: PhotoSource) => void
+  picker: PhotoPicker
 }
 
-function SourceButton({ source, busySource, onPress }: SourceButtonProps): ReactElement {
+function SourceButton({ source, picker }: SourceButtonProps): ReactElement {
+  const { busySource } = picker
   const { label, icon } = SOURCES[source]
   const colors = useColors()
   return (
@@ -32,7 +32,7 @@ function SourceButton({ source, busySource, onPress }: SourceButtonProps): React
       aria-label={label}
       aria-busy={busySource === source}
       disabled={busySource !== undefined}
-      onPress={() => onPress(source)}
+      onPress={() => picker.open(source)}
       className="min-h-20 min-w-20 items-center justify-center gap-1 rounded-xl border border-dashed border-muted px-2 active:opacity-70"
     >
       {busySource === source ? (
@@ -69,64 +69,31 @@ function DeniedNotice({ source }: { source: PhotoSource }): ReactElement {
 
 interface PhotoFieldProps {
   photos: EntryPhoto[]
+  picker: PhotoPicker
   onChange: (photos: EntryPhoto[]) => void
 }
 
-export function PhotoField({ photos, onChange }: PhotoFieldProps): ReactElement {
-  const { pickPhotos, photoStore } = useAdapters()
-  const [busySource, setBusySource] = useState<PhotoSource>()
-  const [problem, setProblem] = useState<{ deniedSource: PhotoSource } | 'failed'>()
-
-  // The user may remove a photo or edit another field while a photo is being compressed.
-  const latestProps = useRef({ photos, onChange })
-  useEffect(() => {
-    latestProps.current = { photos, onChange }
-  })
-
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    const freeCount = LIMITS.photoCount - photos.length
-    const pickedUris = await pickPhotos(source, freeCount)
-    if (pickedUris === 'denied') return setProblem({ deniedSource: source })
-
-    // One at a time, since a decoded photo takes tens of megabytes. Some pickers ignore the limit.
-    const added: EntryPhoto[] = []
-    for (const pickedUri of pickedUris.slice(0, freeCount)) {
-      await photoStore.add(pickedUri).then(
-        (uri) => added.push({ uri }),
-        () => setProblem('failed'),
-      )
-    }
-    if (added.length > 0) latestProps.current.onChange([...latestProps.current.photos, ...added])
-  }
-
-  function handleSourcePress(source: PhotoSource): void {
-    setProblem(undefined)
-    setBusySource(source)
-    addPhotos(source)
-      .catch(() => setProblem('failed'))
-      .finally(() => setBusySource(undefined))
-  }
-
+export function PhotoField({ photos, picker, onChange }: PhotoFieldProps): ReactElement {
   return (
     <Section title="Evidence photos" detail={`${photos.length} of ${LIMITS.photoCount}`}>
       <View className="gap-3">
         {/* Above the buttons, since the row may be the last thing in view. */}
-        {problem === 'failed' && (
+        {picker.error === 'failed' && (
           <Notice
             tone="danger"
             title="Couldn’t add a photo."
             message="Try another one, or free up space on this phone."
           />
         )}
-        {typeof problem === 'object' && <DeniedNotice source={problem.deniedSource} />}
+        {typeof picker.error === 'object' && <DeniedNotice source={picker.error.deniedSource} />}
         <PhotoGallery
           photos={photos}
           onRemove={(removedIndex) => onChange(photos.filter((_, index) => index !== removedIndex))}
         >
           {photos.length < LIMITS.photoCount && (
             <>
-              <SourceButton source="camera" busySource={busySource} onPress={handleSourcePress} />
-              <SourceButton source="library" busySource={busySource} onPress={handleSourcePress} />
+              <SourceButton source="camera" picker={picker} />
+              <SourceButton source="library" picker={picker} />
             </>
           )}
         </PhotoGallery>

@@ -8,7 +8,7 @@ const BASE_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 5 * 60_000
 
 export interface QueueActions {
-  /** Resolves once the entry is in SQLite. An entry with the same `input.id` is replaced. */
+  /** Resolves once the entry is in SQLite. It replaces an entry or a draft with its `input.id`. */
   enqueue: (entry: NewEntry) => Promise<void>
   retry: (id: string) => Promise<void>
   /** Rejects if the server holds the entry, or may hold it and cannot be asked. */
@@ -28,7 +28,7 @@ export interface EntryQueue extends QueueActions {
 
 interface QueueDependencies extends SenderDependencies {
   isOnline: () => boolean
-  /** Awaited before a stored entry leaves the queue, so that the lists already hold it. */
+  /** A stored entry leaves the queue only if this resolves, so that it never drops out of view. */
   refreshQueries: () => Promise<void>
 }
 

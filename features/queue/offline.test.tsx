@@ -74,6 +74,22 @@ describe('the cache', () => {
     expect(await screen.findByText('Monthly trend')).toBeTruthy()
   })
 
+  it('is refreshed at start, even if the phone’s clock was set back', async () => {
+    const app = await renderApp('/more')
+    await waitForCachedQuery(app, 'monthTotals')
+    const requestCount = app.api.listInputs('dashboard.get').length
+    await app.database.run(
+      `update query_caches set content = replace(content, '"dataUpdatedAt":', '"dataUpdatedAt":1')`,
+      [],
+    )
+
+    await app.restart('/')
+
+    await waitFor(() =>
+      expect(app.api.listInputs('dashboard.get').length).toBeGreaterThan(requestCount),
+    )
+  })
+
   it.each(['listCompany', 'listLibraryChanges', 'listRecent'])(
     'holds %s for the wizard after sign-in',
     async (procedureName) => {
@@ -129,6 +145,22 @@ describe('the queue', () => {
     await waitFor(() => expect(app.api.listInputs('entry.create')).toHaveLength(1))
 
     expect(screen.getByText('Unsent diesel')).toBeTruthy()
+  })
+
+  it('keeps showing a sent entry if the connection is lost before the list has it', async () => {
+    const app = await startWithUnsentEntry('/entries')
+    const storeAndDisconnect = () => {
+      app.api.isOffline = true
+      return buildEntry()
+    }
+    app.api.addHandlers({ entry: { create: storeAndDisconnect } })
+    await app.setConnected(true)
+    await waitFor(() => expect(app.api.listInputs('entry.create')).toHaveLength(1))
+    await screen.findByText(/You’re offline/)
+
+    await app.restart('/entries')
+
+    expect(await screen.findByText('Unsent diesel')).toBeTruthy()
   })
 
   it('sends at start and again on return to the foreground', async () => {

@@ -5,6 +5,8 @@ import {
   useIsRestoring,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
+  type QueryFilters,
 } from '@tanstack/react-query'
 import {
   createContext,
@@ -17,6 +19,7 @@ import {
   type ReactElement,
 } from 'react'
 import { uploadPhoto } from '@/features/photos/upload-photo'
+import { getErrorData } from '@/lib/api/errors'
 import { useTRPC, useTRPCClient } from '@/lib/api/trpc'
 import type { Outputs } from '@/lib/api/types'
 import { useAdapters } from '@/lib/device/adapters'
@@ -41,10 +44,19 @@ export function useQueuedEntries(): QueuedEntry[] {
   return useRequiredContext(EntriesContext, 'QueueProvider')
 }
 
+/** Rejects if a list of entries got no answer from the API. */
+async function refreshQueries(queryClient: QueryClient, listFilter: QueryFilters): Promise<void> {
+  await queryClient.invalidateQueries()
+  for (const { state } of queryClient.getQueryCache().findAll({ ...listFilter, type: 'active' })) {
+    if (state.error && !getErrorData(state.error)) throw state.error
+  }
+}
+
 function useQueueInstance(): EntryQueue {
   const { ownerKey, send } = useMember()
   const { photoStore } = useAdapters()
   const database = useLocalDatabase()
+  const trpc = useTRPC()
   const client = useTRPCClient()
   const queryClient = useQueryClient()
   const [queue] = useState(() =>
@@ -53,7 +65,7 @@ function useQueueInstance(): EntryQueue {
       client,
       uploadPhoto: (uri) => uploadPhoto(send, photoStore, uri),
       isOnline: () => onlineManager.isOnline(),
-      refreshQueries: () => queryClient.invalidateQueries(),
+      refreshQueries: () => refreshQueries(queryClient, trpc.entry.list.pathFilter()),
     }),
   )
   return queue

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 import { SelectedPeriodProvider } from '@/features/periods/selected-period'
 import { QueueProvider } from '@/features/queue/queue-provider'
+import { DraftPhotoRecovery } from '@/features/wizard/draft-photo-recovery'
 import { MemberProvider } from '@/lib/session/member-provider'
 import { useSessionState } from '@/lib/session/session-context'
 import { getOwnerKey } from '@/lib/storage/owner-slot'
@@ -17,7 +18,13 @@ export function MemberLayout(): ReactElement | null {
       <SelectedPeriodProvider>
         <OfflinePrefetch />
         <QueueProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <DraftPhotoRecovery>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="(tabs)" />
+              {/* After a double tap, a second wizard would hold the same draft and entry id. */}
+              <Stack.Screen name="entries/new" dangerouslySingular />
+            </Stack>
+          </DraftPhotoRecovery>
         </QueueProvider>
       </SelectedPeriodProvider>
     </MemberProvider>

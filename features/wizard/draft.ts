@@ -1,7 +1,7 @@
 import type { DecimalSeparator } from '@scopebook/emissions'
 import type { Step, WizardValues } from './wizard-values'
 
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
 const NUMBER_FIELDS = [
   'quantityText',
   'coveredQuantityText',
@@ -14,27 +14,17 @@ export interface Draft {
   entryId: string
   step: Step
   values: WizardValues
+  /** True while the picker is open, so that a result which outlives the app finds its form. */
+  isAddingPhotos?: boolean
 }
 
-/** `photos` is top-level, where the clean-up of unused photo files looks for it. */
-interface StoredDraft extends Pick<Draft, 'entryId' | 'step'>, Pick<WizardValues, 'photos'> {
+interface StoredDraft extends Draft {
   formatVersion: number
   decimalSeparator: DecimalSeparator
-  fields: Omit<WizardValues, 'photos'>
 }
 
-export function serializeDraft(
-  { entryId, step, values: { photos, ...fields } }: Draft,
-  decimalSeparator: DecimalSeparator,
-): string {
-  const stored: StoredDraft = {
-    formatVersion: FORMAT_VERSION,
-    decimalSeparator,
-    entryId,
-    step,
-    fields,
-    photos,
-  }
+export function serializeDraft(draft: Draft, decimalSeparator: DecimalSeparator): string {
+  const stored: StoredDraft = { ...draft, formatVersion: FORMAT_VERSION, decimalSeparator }
   return JSON.stringify(stored)
 }
 
@@ -47,10 +37,10 @@ export function parseDraft(content: string, decimalSeparator: DecimalSeparator):
   const stored: StoredDraft = JSON.parse(content)
   if (stored.formatVersion !== FORMAT_VERSION) return null
 
-  const values = { ...stored.fields, photos: stored.photos }
+  const { entryId, step, values, isAddingPhotos } = stored
   // After a change of the phone's locale, "1,000" would otherwise be read as 1.
   if (stored.decimalSeparator !== decimalSeparator) {
     for (const name of NUMBER_FIELDS) values[name] = swapSeparators(values[name])
   }
-  return { entryId: stored.entryId, step: stored.step, values }
+  return { entryId, step, values, isAddingPhotos }
 }

@@ -7,7 +7,6 @@ import { PermissionGate } from '@/components/layout/permission-gate'
 import { Button } from '@/components/ui/button'
 import { useToast } from '@/components/ui/toast'
 import { useSelectedPeriod } from '@/features/periods/selected-period'
-import { useQueuedEntries } from '@/features/queue/queue-provider'
 import { useAdapters } from '@/lib/device/adapters'
 import type { Draft } from './draft'
 import { NewEntryWizard } from './new-entry-wizard'
@@ -34,7 +33,6 @@ function DraftLoader({ data }: { data: WizardData }) {
   const params = useLocalSearchParams<PrefillParams>()
   const { generateId } = useAdapters()
   const { period: selectedPeriod } = useSelectedPeriod()
-  const queuedEntries = useQueuedEntries()
   const draftStore = useDraftStore()
   const toast = useToast()
   const [session, setSession] = useState<Session>()
@@ -52,8 +50,6 @@ function DraftLoader({ data }: { data: WizardData }) {
 
   const handleLoaded = useEffectEvent((draft: Draft | null) => {
     if (!draft) return startDraft(params)
-    // The app ended after it queued this draft and before it cleared it.
-    if (queuedEntries.some(({ input }) => input.id === draft.entryId)) return replaceDraft(params)
     setSession({
       draft,
       origin: conflictsWithPrefill(draft.values, params) ? 'conflicting' : 'restored',

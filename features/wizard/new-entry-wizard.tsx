@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useDiscardGuard } from '@/components/form/use-discard-guard'
 import { navigateBack } from '@/components/layout/screen'
 import { IconButton } from '@/components/ui/button'
 import { useConfirm } from '@/components/ui/confirm'
@@ -32,7 +33,8 @@ export function NewEntryWizard({
   const { entryId } = draft
   const confirm = useConfirm()
   const enqueueEntry = useEnqueueEntry()
-  const isFinishedRef = useRef(false)
+  /** Queueing deletes the draft, which must not be written again from then on. */
+  const isQueuedRef = useRef(false)
   const [draftStatus, setDraftStatus] = useState<keyof typeof DRAFT_STATUS_LABELS>(
     isRestored ? 'saved' : 'none',
   )
@@ -41,23 +43,28 @@ export function NewEntryWizard({
     initialValues: draft.values,
     initialStep: draft.step,
     async onSave(entry) {
-      if (isFinishedRef.current) return
-      await enqueueEntry(entryId, entry)
-      isFinishedRef.current = true
-      await draftStore.clear().finally(navigateBack)
+      if (isQueuedRef.current) return
+      isQueuedRef.current = true
+      await enqueueEntry(entryId, entry).catch((error: unknown) => {
+        isQueuedRef.current = false
+        throw error
+      })
+      allowLeaving()
+      navigateBack()
     },
   })
-  const { values, step, isEdited } = wizard
+  const { values, step, isEdited, isAddingPhotos } = wizard
+  const allowLeaving = useDiscardGuard(isAddingPhotos || draftStatus === 'failed')
   const [restoredStep] = useState(step)
   const hasDraft = isEdited || draftStatus !== 'none'
 
   useEffect(() => {
-    if (!hasDraft || isFinishedRef.current) return
-    draftStore.write({ entryId, step, values }).then(
+    if (!hasDraft || isQueuedRef.current) return
+    draftStore.write({ entryId, step, values, isAddingPhotos }).then(
       () => setDraftStatus('saved'),
       () => setDraftStatus('failed'),
     )
-  }, [draftStore, entryId, hasDraft, step, values])
+  }, [draftStore, entryId, hasDraft, step, values, isAddingPhotos])
 
   async function confirmStartOver(): Promise<void> {
     const isConfirmed = await confirm({

@@ -2,6 +2,7 @@ import { useStore } from '@tanstack/react-form'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useAppForm } from '@/components/form/use-app-form'
+import { usePhotoPicker, type PhotoPicker } from '@/features/photos/use-photo-picker'
 import { useFormat } from '@/lib/format/use-format'
 import { resolveSelection, type Selection, type WizardData } from './selection'
 import {
@@ -31,8 +32,11 @@ export interface Wizard {
   /** Empty until the user has tried to leave the step with an error. */
   visibleErrors: WizardErrors
   completedEntry: CompletedEntry | null
-  /** True if the values differ from `initialValues`. */
+  /** True if the values differ from `initialValues`, or a photo is being added. */
   isEdited: boolean
+  photoPicker: PhotoPicker
+  /** The step cannot change meanwhile, so the entry is never saved without the photo. */
+  isAddingPhotos: boolean
   isSaving: boolean
   /** Of the last attempt to save; null if it did not fail. */
   saveError: unknown
@@ -65,6 +69,10 @@ export function useWizard({ data, initialValues, initialStep, onSave }: WizardOp
   })
   const values = useStore(form.store, (state) => state.values)
   const isSaving = useStore(form.store, (state) => state.isSubmitting)
+  const photoPicker = usePhotoPicker(values.photos.length, (addedPhotos) =>
+    form.setFieldValue('photos', (photos) => [...photos, ...addedPhotos]),
+  )
+  const isAddingPhotos = photoPicker.busySource !== undefined
 
   const selection = resolveSelection(values, data)
   const errors = findErrors(values, selection, format)
@@ -83,7 +91,7 @@ export function useWizard({ data, initialValues, initialStep, onSave }: WizardOp
   }
 
   function goToStep(nextStep: Step): void {
-    if (isSaving) return
+    if (isSaving || isAddingPhotos) return
     Keyboard.dismiss()
     setShowsErrors(false)
     setSaveError(null)
@@ -99,7 +107,9 @@ export function useWizard({ data, initialValues, initialStep, onSave }: WizardOp
     errors,
     visibleErrors: showsErrors ? errors : {},
     completedEntry: toCompletedEntry(values, selection, format),
-    isEdited: JSON.stringify(values) !== JSON.stringify(defaultValues),
+    isEdited: isAddingPhotos || JSON.stringify(values) !== JSON.stringify(defaultValues),
+    photoPicker,
+    isAddingPhotos,
     isSaving,
     saveError,
     setValues,

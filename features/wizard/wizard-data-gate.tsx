@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import type { PropsWithChildren, ReactElement } from 'react'
 import { EmptyState } from '@/components/data/empty-state'
@@ -9,9 +8,9 @@ import { Button } from '@/components/ui/button'
 import { useFacilities } from '@/features/facilities/use-facilities'
 import { useCompanyFactors, useFactorCatalogue } from '@/features/factors/factor-catalogue'
 import { usePeriods } from '@/features/periods/selected-period'
-import { useTRPC } from '@/lib/api/trpc'
 import { usePermissions } from '@/lib/session/member-context'
 import { listOpenPeriods, listSelectableFacilities, type WizardData } from './selection'
+import { useRecentEntries } from './use-recent-entries'
 
 /** The screen that stands in for the wizard while it cannot be shown. */
 export function WizardFallback({
@@ -74,7 +73,7 @@ export function WizardDataGate({
   const periodsQuery = usePeriods()
   const companyFactorsQuery = useCompanyFactors()
   const catalogue = useFactorCatalogue()
-  const recentEntries = useQuery(useTRPC().entry.listRecent.queryOptions()).data?.items ?? []
+  const recentEntries = useRecentEntries(catalogue)
   const { data: facilities } = facilitiesQuery
   const { data: periods } = periodsQuery
 

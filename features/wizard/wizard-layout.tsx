@@ -57,6 +57,7 @@ function getFooterMessage({ step, visibleErrors, saveError }: Wizard): string | 
 /** The header, the current step and the footer. */
 export function WizardLayout(props: WizardLayoutProps): ReactElement {
   const { wizard, mode, headerActions, notice, isSaveDisabled } = props
+  const { isAddingPhotos } = wizard
   const canGoBack = wizard.step !== 'facility'
   const footerMessage = getFooterMessage(wizard)
   useBackButton(useIsFocused() && canGoBack, wizard.goBack)
@@ -77,7 +78,14 @@ export function WizardLayout(props: WizardLayoutProps): ReactElement {
         <View className="flex-1 gap-3">
           {footerMessage !== undefined && <Notice tone="danger" message={footerMessage} />}
           <View className="flex-row gap-3">
-            {canGoBack && <Button variant="secondary" label="Back" onPress={wizard.goBack} />}
+            {canGoBack && (
+              <Button
+                variant="secondary"
+                label="Back"
+                isDisabled={isAddingPhotos}
+                onPress={wizard.goBack}
+              />
+            )}
             {wizard.step === 'review' ? (
               <Button
                 label={mode === 'new' ? 'Save entry' : 'Save changes'}
@@ -87,7 +95,12 @@ export function WizardLayout(props: WizardLayoutProps): ReactElement {
                 onPress={wizard.save}
               />
             ) : (
-              <Button label="Next" className="flex-1" onPress={wizard.goForward} />
+              <Button
+                label={isAddingPhotos ? 'Adding photo…' : 'Next'}
+                className="flex-1"
+                isLoading={isAddingPhotos}
+                onPress={wizard.goForward}
+              />
             )}
           </View>
         </View>

@@ -3,7 +3,7 @@ import type { AppRouter, ErrorShape } from './types'
 
 export type ErrorData = ErrorShape['data']
 
-/** The request got no response: no network, an unreachable server, or a timeout. */
+/** The API gave no response: no network, an unreachable server, a captive portal or a timeout. */
 export class NetworkError extends Error {
   override name = 'NetworkError'
 }

@@ -29,3 +29,9 @@ it('leaves the body of a file unread', async () => {
 
   expect(await result).toBe(response)
 })
+
+it('takes the HTML page of a captive portal for no network', async () => {
+  const { result } = sendWithResponse('text/html; charset=utf-8', async () => '<h1>Wi-Fi</h1>')
+
+  await expect(result).rejects.toThrow(NetworkError)
+})

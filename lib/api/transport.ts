@@ -17,7 +17,12 @@ export type SendRequest = (path: string, options?: RequestOptions) => Promise<Re
 
 /** A file stays a stream. Any other body is read here, where the timeout still applies. */
 async function bufferBody(response: Response): Promise<Response> {
-  const isFile = response.ok && !response.headers.get('Content-Type')?.includes('json')
+  const contentType = response.headers.get('Content-Type') ?? ''
+  // The API serves no HTML, so a captive portal has answered in its place.
+  if (response.ok && contentType.includes('text/html')) {
+    throw new Error(`Unexpected Content-Type ${contentType}`)
+  }
+  const isFile = response.ok && !contentType.includes('json')
   return isFile ? response : new Response(await response.text(), { status: response.status })
 }
 

@@ -83,6 +83,8 @@ export interface Adapters {
   files: Files
   /** Resolves to temporary URIs, and to none if the user cancels. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<string[] | 'denied'>
+  /** Resolves, once, to what was picked while Android had ended the app to free memory. */
+  takePendingPhotos: () => Promise<string[]>
   photoStore: PhotoStore
   PhotoViewer: ComponentType<PhotoViewerProps>
   /** Opens the app's page in the system's settings. */

@@ -11,7 +11,7 @@ import { resolveApiUrl } from './api-url'
 import { openDeviceDatabase } from './device-database'
 import { DeviceDatePicker } from './device-date-picker'
 import { deviceFiles } from './device-files'
-import { pickDevicePhotos } from './device-photo-picker'
+import { pickDevicePhotos, takePendingDevicePhotos } from './device-photo-picker'
 import { devicePhotoStore } from './device-photo-store'
 import { DevicePhotoViewer } from './device-photo-viewer'
 
@@ -55,6 +55,7 @@ export function createDeviceAdapters(): Adapters {
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
     files: deviceFiles,
     pickPhotos: pickDevicePhotos,
+    takePendingPhotos: takePendingDevicePhotos,
     photoStore: devicePhotoStore,
     PhotoViewer: DevicePhotoViewer,
     openSettings: () => void Linking.openSettings(),

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { readBodyChunks } from '../api/read-body'
 import type { Files } from './adapters'
 
 /** Every directory under the cache directory that may hold a company's data. */
@@ -20,7 +21,8 @@ function deleteCacheDirectory(name: string): void {
 /** Streams, since on Android expo/fetch's `arrayBuffer` never settles if the connection drops. */
 export async function writeResponseBody(response: Response, file: File): Promise<void> {
   file.create({ intermediates: true })
-  await response.body?.pipeTo(file.writableStream())
+  const handle = file.open(FileMode.WriteOnly)
+  await readBodyChunks(response, (chunk) => handle.writeBytes(chunk)).finally(() => handle.close())
 }
 
 export const deviceFiles: Files = {

@@ -1,7 +1,8 @@
 import * as ImagePicker from 'expo-image-picker'
-import { pickDevicePhotos } from './device-photo-picker'
+import { pickDevicePhotos, takePendingDevicePhotos } from './device-photo-picker'
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => ({ canceled: false, assets: [{ uri: 'file:///a' }] })),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -33,4 +34,13 @@ it('limits the selection to the free slots', async () => {
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 3 }),
   )
+})
+
+it.each([
+  [null, []],
+  [{ canceled: false, assets: [{ uri: 'file:///a' }] }, ['file:///a']],
+])('reads the pending result %j as %j', async (result, expectedUris) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(result)
+
+  expect(await takePendingDevicePhotos()).toEqual(expectedUris)
 })

@@ -1,10 +1,15 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker'
 import type { Adapters } from './adapters'
+
+function listUris({ assets }: ImagePickerResult): string[] {
+  return (assets ?? []).map(({ uri }) => uri)
+}
 
 async function launchCamera(): Promise<ImagePickerResult | 'denied'> {
   if (!(await requestCameraPermissionsAsync()).granted) return 'denied'
@@ -27,5 +32,11 @@ export const pickDevicePhotos: Adapters['pickPhotos'] = async (source, maxCount)
           allowsMultipleSelection: maxCount > 1,
           selectionLimit: maxCount,
         })
-  return result === 'denied' ? result : (result.assets ?? []).map(({ uri }) => uri)
+  return result === 'denied' ? result : listUris(result)
+}
+
+export async function takePendingDevicePhotos(): Promise<string[]> {
+  const result = await getPendingResultAsync()
+  if (result && 'code' in result) throw new Error(`The picker failed with ${result.code}`)
+  return result ? listUris(result) : []
 }

@@ -47,7 +47,12 @@ export function MemberProvider({
 
   return (
     <MemberContext value={member}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+        // A restored response may predate the last write, and its age depends on the phone's clock.
+        onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+      >
         <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
           {children}
         </TRPCProvider>

@@ -19,7 +19,11 @@ const MIGRATIONS = [
      revision integer not null default 1,
      is_unconfirmed integer not null default 0,
      uploaded_keys text not null default '{}'
-   );`,
+   );
+   -- One atomic statement, since a draft that outlived its entry could overwrite that entry.
+   create trigger delete_queued_draft after insert on queued_entries begin
+     delete from drafts where owner = new.owner and json_extract(content, '$.entryId') = new.id;
+   end;`,
 ]
 
 export async function migrateLocalDatabase(

@@ -29,7 +29,11 @@ export function AmountStep(props: AmountStepProps): ReactElement {
         value={values.note}
         onChangeText={(note) => setValues({ note })}
       />
-      <PhotoField photos={values.photos} onChange={(photos) => setValues({ photos })} />
+      <PhotoField
+        photos={values.photos}
+        picker={wizard.photoPicker}
+        onChange={(photos) => setValues({ photos })}
+      />
       <RowGroup>
         <SwitchRow
           title="Estimated"

@@ -1,9 +1,4 @@
-import {
-  FACILITY_TYPE_LABELS,
-  formatPeriodLabel,
-  getRegionName,
-  toSearchText,
-} from '@scopebook/emissions'
+import { formatPeriodLabel, toSearchText } from '@scopebook/emissions'
 import { useState, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
@@ -16,18 +11,14 @@ import { Notice } from '@/components/ui/notice'
 import { SelectField } from '@/components/ui/select-field'
 import { Text } from '@/components/ui/text'
 import { SearchField } from '@/components/ui/text-field'
-import type { Facility, Period } from '@/lib/api/types'
+import { describeFacility } from '@/features/facilities/facility-format'
+import type { Period } from '@/lib/api/types'
 import { formatDateRange } from '@/lib/format/dates'
 import { applyFacility, applyPeriod, listOpenPeriods, listSelectableFacilities } from '../selection'
 import type { Wizard } from '../use-wizard'
 import { RecentEntryCards } from './recent-entry-cards'
 
 const MIN_SEARCHABLE_FACILITY_COUNT = 8
-
-function describeFacility({ type, city, country }: Facility): string {
-  const location = [city, getRegionName(country)].filter(Boolean).join(', ')
-  return `${FACILITY_TYPE_LABELS[type]} · ${location}`
-}
 
 function describePeriod(period: Period): string {
   return `${formatPeriodLabel(period)} · ${formatDateRange(period)}`
@@ -100,7 +91,9 @@ export function FacilityStep({
   const searchText = toSearchText(query)
   const matches = searchText
     ? facilities.filter((facility) =>
-        toSearchText(`${facility.name} ${describeFacility(facility)}`).includes(searchText),
+        toSearchText(`${facility.name} ${facility.city} ${describeFacility(facility)}`).includes(
+          searchText,
+        ),
       )
     : facilities
 
