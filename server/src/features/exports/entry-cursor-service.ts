@@ -5,7 +5,8 @@ import type { Transaction } from '../../db/client'
 import { entries, facilities, users, type PeriodRow } from '../../db/schema'
 import type { ExportedEntry } from './export-columns'
 
-const BATCH_SIZE = 500
+/** Formatting a batch blocks other requests, and a larger one outlives the young generation of the heap. */
+const BATCH_SIZE = 100
 
 // A cursor's rows bypass Drizzle's mapping, so each field is cast to the type that it is used as.
 const toNumber = (column: PgColumn) => sql`${column}::float8`
