@@ -394,8 +394,8 @@ CREATE INDEX "token_pairs_user_id_index" ON "token_pairs" USING btree ("user_id"
 CREATE INDEX "findings_period_id_facility_id_category_index" ON "findings" USING btree ("period_id","facility_id","category");--> statement-breakpoint
 CREATE INDEX "stale_series_period_id_index" ON "stale_series" USING btree ("period_id");--> statement-breakpoint
 CREATE INDEX "entries_company_id_sequence_index" ON "entries" USING btree ("company_id","sequence");--> statement-breakpoint
-CREATE INDEX "entries_period_id_month_category_sequence_index" ON "entries" USING btree ("period_id","month","category","sequence");--> statement-breakpoint
-CREATE INDEX "entries_period_id_month_category_co2e_kg_sequence_index" ON "entries" USING btree ("period_id","month","category","co2e_kg","sequence");--> statement-breakpoint
+CREATE INDEX "entries_scope_sequence_index" ON "entries" USING btree ("scope","period_id","month","category","sequence");--> statement-breakpoint
+CREATE INDEX "entries_scope_co2e_kg_index" ON "entries" USING btree ("scope","period_id","month","category","co2e_kg","sequence");--> statement-breakpoint
 CREATE INDEX "entries_facility_sequence_index" ON "entries" USING btree ("facility_id","period_id","category","month","sequence");--> statement-breakpoint
 CREATE INDEX "entries_facility_co2e_kg_index" ON "entries" USING btree ("facility_id","period_id","category","month","co2e_kg","sequence");--> statement-breakpoint
 CREATE INDEX "entries_import_id_index" ON "entries" USING btree ("import_id") WHERE import_id is not null;--> statement-breakpoint

@@ -69,10 +69,25 @@ export const entries = pgTable(
     updatedAt: instant().notNull().defaultNow(),
   },
   (table) => [
+    // No index starts with `periodId`. PostgreSQL estimates one row for a period that is newer than
+    // its statistics, and would then scan such an index in place of the one that fits the query.
     index().on(table.companyId, table.sequence),
     // The entry list reads each month and category from one of these four, by filter and sort order.
-    index().on(table.periodId, table.month, table.category, table.sequence),
-    index().on(table.periodId, table.month, table.category, table.co2eKg, table.sequence),
+    index('entries_scope_sequence_index').on(
+      table.scope,
+      table.periodId,
+      table.month,
+      table.category,
+      table.sequence,
+    ),
+    index('entries_scope_co2e_kg_index').on(
+      table.scope,
+      table.periodId,
+      table.month,
+      table.category,
+      table.co2eKg,
+      table.sequence,
+    ),
     index('entries_facility_sequence_index').on(
       table.facilityId,
       table.periodId,

@@ -14,7 +14,7 @@ import { getPeriodRow } from '../periods/period-access-service'
 import type { FindingDetails, FindingFilter } from './check-schemas'
 import {
   buildChangedMonths,
-  buildSeriesCondition,
+  buildSeriesTable,
   listComparedPeriodIds,
   listDuplicateGroups,
   listFactorUsages,
@@ -102,13 +102,12 @@ async function recomputeSeries(
   })
   const rows = [...seriesFindings, ...duplicates.map(toDuplicateFinding)].map(toFindingRow)
 
-  const isRecomputed = sql`(kind <> 'duplicate'
-    or (facility_id, category, month_ordinal % 12 + 1) in (select * from ${buildChangedMonths(keys)}))`
-  await transaction
-    .delete(findings)
-    .where(
-      and(eq(findings.periodId, period.id), buildSeriesCondition(findings, keys), isRecomputed),
-    )
+  await transaction.execute(sql`
+    delete from ${findings}
+    where period_id = ${period.id}
+      and (facility_id, category) in (select * from ${buildSeriesTable(keys)})
+      and (kind <> 'duplicate' or (facility_id, category, month_ordinal % 12 + 1)
+        in (select * from ${buildChangedMonths(keys)}))`)
   await transaction.execute(sql`
     insert into ${findings}
       (period_id, id, facility_id, category, kind, month_ordinal, factor_id, details)

@@ -1,6 +1,5 @@
 import type { Category, FactorUsage, Unit, YearMonth } from '@scopebook/emissions'
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
-import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Queryable } from '../../db/client'
 import {
   entries,
@@ -30,17 +29,11 @@ export interface DuplicateGroup extends SeriesKey, YearMonth {
   entryCount: number
 }
 
-export function buildSeriesCondition(
-  table: { facilityId: PgColumn; category: PgColumn },
-  keys: SeriesKey[],
-): SQL {
+/** The table `series (facility_id, category)`. */
+export function buildSeriesTable(keys: SeriesKey[]): SQL {
   const facilityIds = sql.param(keys.map(({ facilityId }) => facilityId))
-  const distinctFacilityIds = sql.param([...new Set(keys.map(({ facilityId }) => facilityId))])
   const categories = sql.param(keys.map(({ category }) => category))
-  // The first term is redundant; without it the planner overestimates and scans the whole period.
-  return sql`${table.facilityId} = any(${distinctFacilityIds}::uuid[])
-    and (${table.facilityId}, ${table.category}) in (
-      select * from unnest(${facilityIds}::uuid[], ${categories}::category[]))`
+  return sql`unnest(${facilityIds}::uuid[], ${categories}::category[]) as series (facility_id, category)`
 }
 
 /** The table `changed (facility_id, category, month)`, with one row for each changed month. */
@@ -84,14 +77,18 @@ export async function listFactorUsages(
 ): Promise<(SeriesKey & FactorUsage)[]> {
   const rollup = factorMonthTotals
   const { rows } = await database.execute<Row<SeriesKey & FactorUsage>>(sql`
-    select facility_id as "facilityId", ${rollup.category}, ${rollup.year}, month,
-      series_id as "factorSeriesId", activity_unit as unit, max(factor_id) as "factorId",
-      sum(quantity)::float8 as quantity, sum(co2e_kg)::float8 as "co2eKg",
-      min(min_quantity)::float8 as "minQuantity", max(max_quantity)::float8 as "maxQuantity"
-    from ${excludedEntryId ? buildRollupWithoutEntry(excludedEntryId) : rollup}
-    join ${factors} on ${factors.id} = factor_id
-    where ${inArray(rollup.periodId, periodIds)} and ${buildSeriesCondition(rollup, keys)}
-    group by 1, 2, 3, 4, 5, 6`)
+    select series.facility_id as "facilityId", series.category, usage.*
+    from ${buildSeriesTable(keys)}, unnest(${sql.param(periodIds)}::uuid[]) as period (id), lateral (
+      select ${rollup.year}, month, series_id as "factorSeriesId", activity_unit as unit,
+        max(factor_id) as "factorId", sum(quantity)::float8 as quantity,
+        min(min_quantity)::float8 as "minQuantity", max(max_quantity)::float8 as "maxQuantity",
+        sum(co2e_kg)::float8 as "co2eKg"
+      from ${excludedEntryId ? buildRollupWithoutEntry(excludedEntryId) : rollup}
+      join ${factors} on ${factors.id} = factor_id
+      where (period_id, facility_id, ${rollup.category})
+        = (period.id, series.facility_id, series.category)
+      group by 1, 2, 3, 4
+    ) as usage`)
   return rows
 }
 

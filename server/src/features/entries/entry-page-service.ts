@@ -60,7 +60,7 @@ async function mergeSequences(database: Queryable, query: SequenceQuery): Promis
     .where(
       and(
         eq(entries.periodId, periodId),
-        facilityId ? eq(entries.facilityId, facilityId) : undefined,
+        facilityId ? eq(entries.facilityId, facilityId) : eq(entries.scope, rollup.scope),
         eq(entries.month, rollup.month),
         eq(entries.category, rollup.category),
         buildCursorCondition(query),
@@ -110,4 +110,11 @@ export async function listPageSequences(
     sequences.push(...monthSequences)
   }
   return sequences
+}
+
+/** One index lookup a sequence: given a list, the planner may scan all of a new company's entries. */
+export function buildSequenceCondition(companyId: string, sequences: number[]): SQL {
+  return sql`${entries.id} = any(array(
+    select (select id from ${entries} where company_id = ${companyId} and sequence = page.sequence)
+    from unnest(${sql.param(sequences)}::bigint[]) as page (sequence)))`
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm'
+import { eq, getTableColumns } from 'drizzle-orm'
 import { readSnapshot, type Database, type Queryable } from '../../db/client'
 import { entries, facilities, factors, users, type EntryRow } from '../../db/schema'
 import type { Actor } from '../../lib/actor'
@@ -7,7 +7,7 @@ import { getFacilityRow } from '../facilities/facility-service'
 import { getFactor } from '../factors/factor-service'
 import { getPeriodRow } from '../periods/period-access-service'
 import { getPeriodTotals } from '../totals/totals-service'
-import { formatCursor, listPageSequences } from './entry-page-service'
+import { buildSequenceCondition, formatCursor, listPageSequences } from './entry-page-service'
 import type { Entry, EntryDetail, EntryPage, ListEntriesInput } from './entry-schemas'
 
 function selectEntries(database: Queryable) {
@@ -29,10 +29,9 @@ export async function findEntry(
   companyId: string,
   id: string,
 ): Promise<(EntryRow & Entry) | undefined> {
-  const [entry] = await selectEntries(database).where(
-    and(eq(entries.id, id), eq(entries.companyId, companyId)),
-  )
-  return entry
+  // Compared here, since a condition on the company can draw the planner away from the primary key.
+  const [entry] = await selectEntries(database).where(eq(entries.id, id))
+  return entry?.companyId === companyId ? entry : undefined
 }
 
 export async function loadEntry(
@@ -66,9 +65,8 @@ async function loadEntryPage(
     ...input,
     limit: limit + 1,
   })
-  const pageSequences = sequences.slice(0, limit)
   const items = await selectEntries(database).where(
-    and(eq(entries.companyId, actor.companyId), inArray(entries.sequence, pageSequences)),
+    buildSequenceCondition(actor.companyId, sequences.slice(0, limit)),
   )
   items.sort(
     (first, second) => sequences.indexOf(first.sequence) - sequences.indexOf(second.sequence),

@@ -61,20 +61,15 @@ export async function recalculateEntries(
   period: PeriodRow,
 ): Promise<void> {
   const gwpSet = await getGwpSet(transaction, period.gwpSetId)
-  await subtractEntriesFromRollups(transaction, period.id)
+  const isOwnEntry = eq(entries.companyId, period.companyId)
+  await subtractEntriesFromRollups(transaction, period.id, isOwnEntry)
 
   let lastSequence = 0
   for (;;) {
     const batch = await transaction
       .select()
       .from(entries)
-      .where(
-        and(
-          eq(entries.companyId, period.companyId),
-          eq(entries.periodId, period.id),
-          gt(entries.sequence, lastSequence),
-        ),
-      )
+      .where(and(isOwnEntry, eq(entries.periodId, period.id), gt(entries.sequence, lastSequence)))
       .orderBy(entries.sequence)
       .limit(BATCH_SIZE)
     const lastEntry = batch.at(-1)
@@ -83,5 +78,5 @@ export async function recalculateEntries(
     lastSequence = lastEntry.sequence
   }
 
-  await addEntriesToRollups(transaction, period.id)
+  await addEntriesToRollups(transaction, period.id, isOwnEntry)
 }

@@ -1,5 +1,5 @@
-import { listPeriodMonths } from '@scopebook/emissions'
-import { sql, type SQL } from 'drizzle-orm'
+import { listPeriodMonths, SCOPES } from '@scopebook/emissions'
+import { inArray, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Transaction } from '../../db/client'
 import { entries, facilities, users, type PeriodRow } from '../../db/schema'
@@ -50,7 +50,8 @@ async function* readMonthBatches(
     from ${entries}
     join ${facilities} on ${facilities.id} = ${entries.facilityId}
     join ${users} on ${users.id} = ${entries.createdBy}
-    where ${entries.periodId} = ${periodId} and ${entries.month} = ${month}
+    where ${inArray(entries.scope, SCOPES)} -- the first column of the index
+      and ${entries.periodId} = ${periodId} and ${entries.month} = ${month}
     order by ${entries.sequence}`)
 
   for (;;) {

@@ -35,7 +35,7 @@ const WIDENED_RANGE = sql`(
   greatest(total.max_quantity, excluded.max_quantity))`
 
 /** The remaining entries are read only if there are any, and if a removed one held an extreme. */
-function buildNarrowedRange(entryCondition: SQL = sql`true`): SQL {
+function buildNarrowedRange(entryCondition: SQL): SQL {
   const isRangeAffected = sql`total.entry_count + excluded.entry_count > 0
     and (excluded.min_quantity = total.min_quantity or excluded.max_quantity = total.max_quantity)`
   return sql`(
@@ -63,7 +63,7 @@ function buildFactorUpsert(quantityRange: SQL): SQL {
 async function applyDelta(
   transaction: Transaction,
   periodId: string,
-  entryCondition: SQL | undefined,
+  entryCondition: SQL,
   sign: 1 | -1,
 ): Promise<void> {
   const quantityRange = sign === 1 ? WIDENED_RANGE : buildNarrowedRange(entryCondition)
@@ -88,7 +88,7 @@ async function applyDelta(
 export function addEntriesToRollups(
   transaction: Transaction,
   periodId: string,
-  entryCondition?: SQL,
+  entryCondition: SQL,
 ): Promise<void> {
   return applyDelta(transaction, periodId, entryCondition, 1)
 }
@@ -97,7 +97,7 @@ export function addEntriesToRollups(
 export async function subtractEntriesFromRollups(
   transaction: Transaction,
   periodId: string,
-  entryCondition?: SQL,
+  entryCondition: SQL,
 ): Promise<void> {
   await applyDelta(transaction, periodId, entryCondition, -1)
   for (const table of [...ROLLUPS.map((rollup) => rollup.table), factorMonthTotals]) {
