@@ -154,10 +154,15 @@ describe('list', () => {
   })
 })
 
+/** The detail shows the most recently fetched copy, so the list must agree with `get`. */
+function serveEntry(entry) {
+  return { get: () => ({ ...entry, factor: buildFactor() }), list: () => buildPage([entry]) }
+}
+
 describe('detail', () => {
   it('shows the note and the estimated flag', async () => {
     const entry = buildEntry({ note: 'Fuel card statement', isEstimated: true })
-    const handlers = { entry: { get: () => ({ ...entry, factor: buildFactor() }) } }
+    const handlers = { entry: serveEntry(entry) }
     await renderApp('/entries/entry-1', { handlers })
     expect(await screen.findByText('Fuel card statement')).toBeOnTheScreen()
     expect(screen.getByText('Estimated.')).toBeOnTheScreen()
@@ -166,7 +171,7 @@ describe('detail', () => {
   it('opens the chosen evidence photo in the viewer', async () => {
     const entry = buildEntry({ photoKeys: ['first', 'second'] })
     const handlers = {
-      entry: { get: () => ({ ...entry, factor: buildFactor() }) },
+      entry: serveEntry(entry),
       routes: { '/media/first': () => ({}), '/media/second': () => ({}) },
     }
     await renderApp('/entries/entry-1', { handlers })
