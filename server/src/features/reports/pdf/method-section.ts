@@ -18,7 +18,7 @@ function describeRefrigerant(
   { factor, usesFallbackGwp }: FactorResult,
   gwpSetId: ReportSnapshot['gwpSet']['id'],
 ): string {
-  const gwp = formatSignificant(factor.refrigerant?.gwpBySet[gwpSetId] ?? factor.co2eDirect ?? 0, 4)
+  const gwp = formatSignificant(factor.refrigerant?.gwpBySet[gwpSetId] ?? factor.co2eDirect ?? 0, 6)
   const fallbackNote = ` (no ${gwpSetId} value is available, so this is the value of ${factor.source})`
   return `${factor.name}: ${gwp}${usesFallbackGwp ? fallbackNote : ''}`
 }
