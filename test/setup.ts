@@ -1,4 +1,4 @@
-import { notifyManager, onlineManager } from '@tanstack/react-query'
+import { onlineManager } from '@tanstack/react-query'
 import { act, cleanupAsync, configure } from '@testing-library/react-native'
 import 'react-native-gesture-handler/jestSetup'
 
@@ -7,19 +7,14 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 )
 
-// A response may arrive between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify))
-
 configure({ asyncUtilTimeout: 15_000 })
 
-// A query's result arrives on a timeout, which may fire between two of a test's awaits.
-notifyManager.setNotifyFunction((notify) => act(notify))
-
-// The charts and the query cache leave timeouts pending, which would fire after the test has ended.
+// Queries, lists and charts update on timeouts. One may fire between two of a test's awaits, so
+// each runs inside act(); and those still pending are cleared when the test ends.
 const pendingTimeouts = new Set()
 const nativeSetTimeout = globalThis.setTimeout
-globalThis.setTimeout = Object.assign((...parameters) => {
-  const timeout = nativeSetTimeout(...parameters)
+globalThis.setTimeout = Object.assign((callback, delayMs, ...parameters) => {
+  const timeout = nativeSetTimeout(() => act(() => void callback(...parameters)), delayMs)
   pendingTimeouts.add(timeout)
   return timeout
 }, nativeSetTimeout)
