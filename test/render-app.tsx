@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { AdaptersContext } from '@/lib/device/adapters'
 import { DEFAULT_HANDLERS } from './default-handlers'
@@ -15,7 +15,7 @@ async function mountApp(adapters, url) {
   // renderRouter turns on fake timers. No timeout may be created under them and left pending.
   act(() => jest.runOnlyPendingTimers())
   jest.useRealTimers()
-  await act(async () => {})
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull())
 }
 
 /** Starts the whole app at `url`, signed in as `user` (an admin by default; null for signed out). */
