@@ -29,7 +29,8 @@ test('a disabled account is told so', async ({ page }) => {
 
 test('the session survives a restart', async ({ page }) => {
   await signIn(page, getDemoAccount('viewer'))
-  await page.reload()
+  // A phone restarts at the root, whereas a reload may catch the URL in the middle of sign-in.
+  await page.goto('/')
   await expect(getVisibleText(page, 'Nordvik Components').first()).toBeVisible()
 })
 
