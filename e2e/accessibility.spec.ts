@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright'
-import { expect, test, type Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import { SCENES } from './scenes'
 import { openScene, waitForLayout } from './scenes/scene'
+import { test } from './scenes/scene-test'
 
 async function listSeriousIssues(page: Page) {
   // Legacy mode scans in the page itself, which is faster and differs only for cross-origin frames.

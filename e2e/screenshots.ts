@@ -1,6 +1,7 @@
-import { test, type Page } from '@playwright/test'
+import type { Page } from '@playwright/test'
 import { SCENES } from './scenes'
 import { openScene, waitForLayout } from './scenes/scene'
+import { test } from './scenes/scene-test'
 
 const OUTPUT_DIRECTORY = 'screenshots'
 const DEFAULT_MAX_PAGE_COUNT = 3

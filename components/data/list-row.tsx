@@ -38,7 +38,7 @@ export function ListRow({
       {leading}
       {/* A wide `trailing` moves below the text instead of squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        <View className="shrink grow basis-24">
+        <View className="shrink grow basis-28">
           <Text
             weight="medium"
             color={titleColor}
