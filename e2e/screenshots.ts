@@ -14,9 +14,9 @@ const VIEWPORTS = [
 function scrollToPage(page: Page, pageIndex: number) {
   return page.evaluate((index) => {
     let element = document.elementFromPoint(innerWidth / 2, innerHeight * 0.7)
-    while (element && !/auto|scroll/.test(getComputedStyle(element).overflowY)) {
-      element = element.parentElement
-    }
+    const isScrollView = (node) =>
+      node.tagName === 'DIV' && getComputedStyle(node).overflowY === 'auto'
+    while (element && !isScrollView(element)) element = element.parentElement
     if (!element) return index === 0
     const previousOffset = element.scrollTop
     element.scrollTop = index * element.clientHeight * 0.85

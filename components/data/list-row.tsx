@@ -1,11 +1,12 @@
+import { clsx } from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { PixelRatio, Pressable, View } from 'react-native'
 import type { ColorName } from '@/lib/theme/tokens'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 bg-card px-4 py-3'
-/** Applies only where a press leads to the whole title. */
+/** At the default text size, and only where a press leads to the whole title. */
 const MAX_TITLE_LINE_COUNT = 3
 
 interface ListRowProps {
@@ -33,16 +34,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const opensDetails = onPress !== undefined && isChecked === undefined
+  const maxTitleLineCount = Math.ceil(MAX_TITLE_LINE_COUNT * PixelRatio.getFontScale())
   const content = (
     <>
       {leading}
       {/* A wide `trailing` moves below the text instead of squeezing it. */}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        <View className="shrink grow basis-28">
+        <View className={clsx('shrink grow', hasChevron ? 'basis-20' : 'basis-28')}>
           <Text
             weight="medium"
             color={titleColor}
-            numberOfLines={opensDetails ? MAX_TITLE_LINE_COUNT : undefined}
+            numberOfLines={opensDetails ? maxTitleLineCount : undefined}
           >
             {title}
           </Text>
@@ -55,7 +57,7 @@ export function ListRow({
         {trailing}
       </View>
       {isChecked === true && <Icon name="checkmark-circle" size={24} color="primary" />}
-      {isChecked === false && <Icon name="ellipse-outline" size={24} color="muted" />}
+      {isChecked === false && <View className="m-0.5 h-5 w-5 rounded-full border border-muted" />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   )

@@ -32,7 +32,7 @@ export const ACCOUNT_SCENES: SceneTable = {
   },
   '/activity': {
     filled: { maxPageCount: 2 },
-    empty: { dataset: 'newCompany' },
+    'single-event': { dataset: 'newCompany' },
     large: { dataset: 'large', maxPageCount: 2 },
     ...FAULT_SCENES,
     ...FORBIDDEN_SCENE,

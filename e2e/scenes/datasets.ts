@@ -104,13 +104,13 @@ async function createLargeDataset() {
       note: createLongName('Invoice'),
     })
   }
-  await api.report.generate.mutate({ periodId: period.id })
   await api.target.set.mutate({
     baseYear: 2025,
     targetYear: 2050,
     reductionPercent: 90,
     scopes: [1, 2, 3],
   })
+  await api.report.generate.mutate({ periodId: period.id })
   return toDataset(admin)
 }
 

@@ -29,7 +29,7 @@ const KINDS: Record<Kind, { label: string; icon: IconName }> = {
   deletion: { label: 'Deletions', icon: 'trash-outline' },
   membership: { label: 'Members and permissions', icon: 'people-outline' },
   report: { label: 'Reports', icon: 'document-text-outline' },
-  disclosures: { label: 'Disclosures', icon: 'reader-outline' },
+  disclosures: { label: 'Report details', icon: 'reader-outline' },
   import: { label: 'Imports', icon: 'cloud-upload-outline' },
   facility: { label: 'Facilities', icon: 'business-outline' },
   period: { label: 'Periods', icon: 'calendar-outline' },
@@ -76,6 +76,8 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
         <OfflineBanner query={query} />
       </View>
       <FlatList
+        // No row takes focus, so the list does, to let a keyboard scroll it.
+        tabIndex={0}
         data={events}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => (

@@ -17,7 +17,7 @@ const SUBJECT_NOUNS: Record<SubjectType, string> = {
   factor: 'Factor',
   facility: 'Facility',
   period: 'Period',
-  disclosures: 'Disclosures',
+  disclosures: 'Report details',
   report: 'Report',
   membership: 'Member',
   import: 'Import',

@@ -1,6 +1,6 @@
 import { formatYearMonth, getShortMonthName } from '@scopebook/emissions'
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { useFormat } from '@/lib/format/use-format'
@@ -8,6 +8,18 @@ import type { TrendMonth } from './trend-data'
 import { PLOT_HEIGHT, PLOT_TOP } from './trend-lines'
 
 const MAX_FONT_SCALE = 1.3
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: PLOT_TOP,
+    height: PLOT_HEIGHT,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+})
 
 interface TrendTooltipProps {
   month: TrendMonth
@@ -40,15 +52,7 @@ export function TrendTooltip({
   } as const
 
   return (
-    <View
-      className="absolute inset-x-0 flex-row"
-      style={{
-        top: PLOT_TOP,
-        height: PLOT_HEIGHT,
-        alignItems: placement === 'top' ? 'flex-start' : 'flex-end',
-        pointerEvents: 'box-none',
-      }}
-    >
+    <View style={[styles.overlay, { alignItems: placement === 'top' ? 'flex-start' : 'flex-end' }]}>
       {/* The two spacers share the free width, which keeps the tooltip inside the plot. */}
       <View style={{ flexGrow: horizontalFraction }} />
       <Pressable

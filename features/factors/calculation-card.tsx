@@ -53,7 +53,7 @@ function ReceiptLine({ label, formula, kg }: { label: string; formula: string; k
         <Text variant="small" weight="semibold" className="min-w-7">
           {label}
         </Text>
-        <Text variant="small" color="muted" className="shrink">
+        <Text variant="caption" color="muted" className="shrink">
           {formula}
         </Text>
       </View>

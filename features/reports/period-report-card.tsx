@@ -68,7 +68,7 @@ export function UnreportedPeriodCard({ period }: { period: Period }): ReactEleme
   const generation = useGenerateReport(({ id }) => router.push(`/reports/${id}`))
   const label = formatPeriodLabel(period)
   const hasEntries = period.entryCount > 0
-  const totalText = `${formatCount(period.entryCount, 'entry', 'entries')} and ${formatTonnes(period.totalCo2eKg)} tCO₂e so far.`
+  const countText = `${formatCount(period.entryCount, 'entry', 'entries')} so far.`
   const nextStep = canEdit
     ? 'A draft leaves the period open.'
     : 'An editor or admin generates the report.'
@@ -76,16 +76,17 @@ export function UnreportedPeriodCard({ period }: { period: Period }): ReactEleme
   return (
     <Card title={label} accessory={<Badge label="No report yet" />}>
       <Subtitle text={describeBasis(period)} />
-      <Text variant="small">
-        {hasEntries ? `${totalText} ${nextStep}` : 'A report needs at least one entry.'}
+      {hasEntries && <Figure value={formatTonnes(period.totalCo2eKg)} unit="tCO₂e" />}
+      <Text variant="small" color="muted" className={hasEntries ? '-mt-2' : undefined}>
+        {hasEntries ? `${countText} ${nextStep}` : 'A report needs at least one entry.'}
       </Text>
       {canEdit && (
-        <View className="gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {hasEntries ? (
             <Button
               label="Generate report"
               accessibilityLabel={`Generate report for ${label}`}
-              icon="document-text-outline"
+              className="grow"
               isLoading={generation.isPending}
               isDisabled={!isOnline}
               onPress={() => generation.mutate({ periodId: period.id })}
@@ -94,6 +95,7 @@ export function UnreportedPeriodCard({ period }: { period: Period }): ReactEleme
             <Button
               label="Add data"
               icon="add"
+              className="grow"
               onPress={() =>
                 router.push({ pathname: '/entries/new', params: { periodId: period.id } })
               }
@@ -102,7 +104,8 @@ export function UnreportedPeriodCard({ period }: { period: Period }): ReactEleme
           {isAdmin && (
             <Button
               variant="secondary"
-              label="Report details"
+              label="Details"
+              className="grow"
               accessibilityLabel={`Report details for ${label}`}
               onPress={() => openDisclosures(period.id)}
             />

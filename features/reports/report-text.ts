@@ -23,7 +23,8 @@ export function getReportTitle(report: Report): string {
 
 /** Returns "GHG Protocol · 1 Jan – 31 Dec". */
 export function describeBasis(period: DateRange & { standard: Standard }): string {
-  return `${STANDARD_LABELS[period.standard]} · ${formatDateRange(period)}`
+  const unbreakableRange = formatDateRange(period).replace(/ /g, '\u00a0')
+  return `${STANDARD_LABELS[period.standard]} · ${unbreakableRange}`
 }
 
 /** Returns "Approved by Anna Lindqvist · 8 Jan, 14:02". */
