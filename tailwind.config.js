@@ -12,6 +12,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour an empty field with this.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--${name})`])),
     },
     fontFamily: FONT_FAMILIES,

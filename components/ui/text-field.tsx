@@ -71,7 +71,7 @@ function Input({ isInvalid = false, leading, trailing, onFocus, onBlur, ...props
         selectionColor={colors.primary}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={clsx(
-          'min-w-0 flex-1 px-0 py-3 font-regular text-[15px] text-foreground outline-none placeholder:text-muted',
+          'min-w-0 flex-1 px-0 py-3 font-regular text-[15px] text-foreground outline-none',
           props.multiline && 'min-h-28',
         )}
         onFocus={(event) => {

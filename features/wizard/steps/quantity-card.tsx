@@ -79,7 +79,7 @@ export function QuantityCard(props: AmountStepProps): ReactElement {
             placeholder="0"
             placeholderTextColor={colors.muted}
             selectionColor={colors.primary}
-            className="h-14 min-w-0 flex-1 p-0 font-semibold text-foreground outline-none placeholder:text-muted"
+            className="h-14 min-w-0 flex-1 p-0 font-semibold text-foreground outline-none"
             style={{ fontSize: values.quantityText.length > MAX_LARGE_TEXT_LENGTH ? 22 : 34 }}
           />
           <PickerChip<Unit>
