@@ -1,17 +1,16 @@
 import { expect, test } from '@playwright/test'
 import { createCompany } from './support/accounts'
-import { chooseOption, getVisibleText, openTab, pressButton, signIn } from './support/pages'
+import {
+  chooseOption,
+  getVisibleText,
+  openTab,
+  pressButton,
+  signIn,
+  swipeLeft,
+} from './support/pages'
 
 function getRows(page) {
   return page.getByRole('button', { name: /Fleet diesel/ })
-}
-
-async function swipeLeft(page, row) {
-  const { x, y, width, height } = await row.boundingBox()
-  await page.mouse.move(x + width - 40, y + height / 2)
-  await page.mouse.down()
-  await page.mouse.move(x + 40, y + height / 2, { steps: 10 })
-  await page.mouse.up()
 }
 
 test('filters narrow the list and its total until they are cleared', async ({ page }) => {

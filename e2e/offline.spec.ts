@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises'
 import { expect, test, type Page } from '@playwright/test'
 import { createCompany, createMember } from './support/accounts'
 import { API_URL } from './support/environment'
 import { getVisibleText, openTab, pressButton, signIn, submitSignIn } from './support/pages'
-import { chooseFactor, enterAmount, saveEntry } from './support/wizard'
+import { attachPhoto, chooseFactor, enterAmount, saveEntry } from './support/wizard'
 
 let company
 test.beforeEach(async ({ page }) => {
@@ -25,14 +24,6 @@ async function fillWizard(page: Page) {
   await pressButton(page, 'Add data')
   await chooseFactor(page)
   await enterAmount(page)
-}
-
-async function attachPhoto(page: Page) {
-  const fileChooser = page.waitForEvent('filechooser')
-  await pressButton(page, 'Library')
-  const buffer = await readFile('assets/icon.png')
-  await (await fileChooser).setFiles({ name: 'bill.png', mimeType: 'image/png', buffer })
-  await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible()
 }
 
 async function saveEntryOffline(page: Page) {

@@ -1,9 +1,7 @@
 import { expect, test } from '@playwright/test'
 import { createCompany, createMember } from './support/accounts'
 import { chooseOption, getVisibleText, pressButton, signIn } from './support/pages'
-import { chooseFactor, enterAmount, getAmountField, saveEntry } from './support/wizard'
-
-const GERMAN_GRID = { scope: 2, category: 'Electricity', factor: 'Grid electricity, Germany' }
+import { chooseFactor, enterAmount, GERMAN_GRID, getAmountField, saveEntry } from './support/wizard'
 
 async function signInAsEditor(page) {
   const company = await createCompany()

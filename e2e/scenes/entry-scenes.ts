@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 import { API_URL } from '../support/environment'
-import { chooseOption, openTab, pressButton } from '../support/pages'
-import { chooseFactor, enterAmount, saveEntry } from '../support/wizard'
+import { chooseOption, openTab, pressButton, swipeLeft } from '../support/pages'
+import { attachPhoto, chooseFactor, enterAmount, GERMAN_GRID, saveEntry } from '../support/wizard'
 import {
   FAULT_SCENES,
   FORBIDDEN_SCENE,
@@ -34,6 +34,10 @@ function createQueueScene(status: number, errorCode: string, ...steps): SceneOpt
     await openTab(page, 'Entries')
   }
   return { dataset: 'tiny', path: '/', steps: [queueEntry, ...steps] }
+}
+
+async function swipeFirstRow(page: Page) {
+  await swipeLeft(page, page.getByRole('button', { name: /Fleet diesel/ }).first())
 }
 
 async function chooseFile(page: Page, content: string) {
@@ -69,6 +73,8 @@ export const ENTRY_SCENES: SceneTable = {
     filled: { maxPageCount: 2 },
     'no-match': { dataset: 'tiny', path: '/entries?scope=3' },
     'menu-sheet': { steps: ['More actions'] },
+    'sort-sheet': { steps: ['Sort'], maxPageCount: 1 },
+    swiped: { dataset: 'draft', steps: [swipeFirstRow], maxPageCount: 1 },
     pending: createQueueScene(500, 'INTERNAL_ERROR'),
     failed: createQueueScene(409, 'PERIOD_LOCKED'),
     empty: { dataset: 'noEntries' },
@@ -100,6 +106,16 @@ export const ENTRY_SCENES: SceneTable = {
         'Camera',
       ],
     },
+    'step-4-photo': { steps: [...AMOUNT_STEPS, enterAmount, attachPhoto], maxPageCount: 2 },
+    'step-4-certificate': {
+      dataset: 'tiny',
+      steps: [
+        (page) => chooseFactor(page, GERMAN_GRID),
+        enterAmount,
+        (page) => page.getByRole('switch', { name: /^Certificate/ }).click(),
+      ],
+    },
+    'unit-sheet': { steps: [...AMOUNT_STEPS, /^Unit/], maxPageCount: 1 },
     'step-5': { steps: [...AMOUNT_STEPS, enterAmount, 'Next'], isScanned: true },
     'no-facility': { dataset: 'newCompany' },
     locked: { dataset: 'locked' },

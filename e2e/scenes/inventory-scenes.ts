@@ -44,7 +44,14 @@ export const INVENTORY_SCENES: SceneTable = {
     offline: FAULT_SCENES.offline,
     ...FORBIDDEN_SCENE,
   },
-  '/facilities/[id]/edit': { filled: {}, large: { dataset: 'large' }, ...FAULT_SCENES },
+  '/facilities/[id]/edit': {
+    filled: {},
+    'discard-dialog': {
+      steps: [(page) => page.getByLabel('Name', { exact: true }).fill('Renamed'), 'Go back'],
+    },
+    large: { dataset: 'large' },
+    ...FAULT_SCENES,
+  },
   '/periods': { filled: {}, empty: { dataset: 'newCompany' }, ...FAULT_SCENES },
   '/periods/new': {
     blank: {},

@@ -28,3 +28,11 @@ export async function signIn(page: Page, account) {
   await submitSignIn(page, account)
   await expect(page.getByLabel('Work e-mail')).toBeHidden()
 }
+
+export async function swipeLeft(page, row) {
+  const { x, y, width, height } = await row.boundingBox()
+  await page.mouse.move(x + width - 40, y + height / 2)
+  await page.mouse.down()
+  await page.mouse.move(x + 40, y + height / 2, { steps: 10 })
+  await page.mouse.up()
+}

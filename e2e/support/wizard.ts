@@ -1,5 +1,12 @@
-import type { Page } from '@playwright/test'
+import { readFile } from 'node:fs/promises'
+import { expect, type Page } from '@playwright/test'
 import { chooseOption, pressButton } from './pages'
+
+export const GERMAN_GRID = {
+  scope: 2,
+  category: 'Electricity',
+  factor: 'Grid electricity, Germany',
+}
 
 /** From the wizard's first step to its amount step. The defaults fit `createCompany`. */
 export async function chooseFactor(
@@ -30,4 +37,12 @@ export async function enterAmount(page: Page, { quantity = '1000', month = 'Marc
 export async function saveEntry(page: Page) {
   await pressButton(page, 'Next')
   await pressButton(page, 'Save entry')
+}
+
+export async function attachPhoto(page: Page) {
+  const fileChooser = page.waitForEvent('filechooser')
+  await pressButton(page, 'Library')
+  const buffer = await readFile('assets/icon.png')
+  await (await fileChooser).setFiles({ name: 'bill.png', mimeType: 'image/png', buffer })
+  await expect(page.getByRole('button', { name: 'View photo 1' })).toBeVisible()
 }
