@@ -40,7 +40,7 @@ function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'isLoading'>): ReactE
  * Pass `validationLogic: revalidateLogic()` and give fields `onDynamic` validators that return the
  * message: errors then appear on submit, and clear as the user corrects them.
  */
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

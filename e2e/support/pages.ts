@@ -27,6 +27,8 @@ export async function signIn(page: Page, account) {
   await page.goto('/')
   await submitSignIn(page, account)
   await expect(page.getByLabel('Work e-mail')).toBeHidden()
+  // The address bar settles only once the first screen has mounted.
+  await expect(page).toHaveURL(/\/(account-status)?$/)
 }
 
 export async function swipeLeft(page, row) {

@@ -66,7 +66,7 @@ export const findingDetailsSchema = z.discriminatedUnion('kind', [
 ])
 export type FindingDetails = z.infer<typeof findingDetailsSchema>
 
-export const findingSchema = z
+const findingSchema = z
   .object({
     id: z.string(),
     facilityId: z.string(),
@@ -79,7 +79,6 @@ export const findingSchema = z
     details: findingDetailsSchema,
   })
   .meta({ id: 'Finding' })
-export type Finding = z.infer<typeof findingSchema>
 
 export const findingPageSchema = z.object({
   items: z.array(findingSchema),

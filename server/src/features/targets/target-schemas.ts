@@ -26,7 +26,7 @@ export const targetSchema = z
   })
   .meta({ id: 'ReductionTarget' })
 
-export const targetProgressSchema = z
+const targetProgressSchema = z
   .object({
     target: targetSchema,
     baseCo2eKg: z.number().nullable().describe('Null while the base year has no emissions'),
