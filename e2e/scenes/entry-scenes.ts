@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto'
+import { randomInt, randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 import { API_URL } from '../support/environment'
 import { chooseOption, openTab, pressButton, swipeLeft } from '../support/pages'
@@ -48,7 +48,7 @@ async function chooseFile(page: Page, content: string) {
 }
 
 /** The row differs on each call, so that it never counts as already imported. */
-function chooseTemplate(page: Page, quantity = String((Date.now() % 10_000) + 1)) {
+function chooseTemplate(page: Page, quantity = String(randomInt(1, 10_000))) {
   const row = `Hamburg office,March 2025,Fleet diesel,${quantity},L,${randomUUID()}`
   return chooseFile(page, `Facility,Month,Factor,Quantity,Unit,Note\n${row}`)
 }

@@ -110,15 +110,11 @@ function LatestEntries({ facilityId, period }: { facilityId: string; period: Per
 }
 
 function PeriodActivity({ facility, period }: { facility: FacilitySummary; period: Period }) {
-  const canAdd = useEntryPermissions(period).canEdit && !facility.archived
   if (facility.entryCount === 0) return <NoEntriesState period={period} facility={facility} />
   return (
     <>
       <CoverageCard facilityId={facility.id} period={period} />
       <LatestEntries facilityId={facility.id} period={period} />
-      {canAdd && (
-        <Button icon="add" label="Add data" onPress={() => openEntryWizard(period, facility)} />
-      )}
     </>
   )
 }
@@ -132,6 +128,10 @@ export function FacilityDetailScreen(): ReactElement {
   const detailQuery = useQuery(useTRPC().facility.get.queryOptions({ id }))
   const facility = listQuery.data?.find((candidate) => candidate.id === id)
   const failedQuery = listQuery.isError ? listQuery : detailQuery
+  const { canEdit } = useEntryPermissions(period)
+  // Without entries, the empty state has the button.
+  const hasAddButton =
+    canEdit && period && facility && !facility.archived && facility.entryCount > 0
 
   return (
     <StackScreen
@@ -143,6 +143,16 @@ export function FacilityDetailScreen(): ReactElement {
             variant="link"
             label="Edit"
             onPress={() => router.push(`/facilities/${id}/edit`)}
+          />
+        )
+      }
+      footer={
+        hasAddButton && (
+          <Button
+            icon="add"
+            label="Add data"
+            className="flex-1"
+            onPress={() => openEntryWizard(period, facility)}
           />
         )
       }
