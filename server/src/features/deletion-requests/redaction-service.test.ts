@@ -23,6 +23,7 @@ const UNREDACTED_COLUMNS = {
   'only ids, codes, hashes and numbers': {
     audit_events: ['subjectType', 'subjectId', 'action'],
     companies: ['country'],
+    confirmed_amounts: ['findingId'],
     entries: ['factorId', 'unit', 'gwpSetId', 'marketInstrument', 'photoKeys', 'creationHash'],
     facilities: ['country'],
     factors: [
