@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
 import { IconTile } from '@/components/data/icon-tile'
+import { NextPageLoader } from '@/components/data/next-page-loader'
 import { OfflineBanner } from '@/components/data/offline-banner'
 import { QueryContent, Skeleton } from '@/components/data/query-content'
 import { PermissionGate } from '@/components/layout/permission-gate'
@@ -14,7 +15,6 @@ import { ChipRow } from '@/components/ui/chip'
 import type { IconName } from '@/components/ui/icon'
 import { PickerChip } from '@/components/ui/picker-chip'
 import type { Tone } from '@/components/ui/tones'
-import { loadNextPage } from '@/lib/api/paging'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Inputs } from '@/lib/api/types'
 import type { AuditEvent } from './change-text'
@@ -89,11 +89,11 @@ function EventList({ kind, onClearFilter }: { kind: Kind | undefined; onClearFil
               />
               <EventDetails event={item} showsSubject />
             </View>
+            {index === events.length - 1 && <NextPageLoader query={query} />}
           </RowGroupItem>
         )}
         contentContainerStyle={PAGE_STYLE}
         refreshControl={<QueryRefreshControl />}
-        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
         ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
       />

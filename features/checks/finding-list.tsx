@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
 import { EmptyState } from '@/components/data/empty-state'
+import { NextPageLoader } from '@/components/data/next-page-loader'
 import { OfflineBanner } from '@/components/data/offline-banner'
 import { QueryContent, Skeleton } from '@/components/data/query-content'
 import { PAGE_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
@@ -11,7 +12,6 @@ import { RowGroupItem } from '@/components/ui/card'
 import { Text } from '@/components/ui/text'
 import { useEntryPermissions } from '@/features/entries/use-entry-permissions'
 import { LockNotice } from '@/features/periods/lock-notice'
-import { loadNextPage } from '@/lib/api/paging'
 import { useTRPC } from '@/lib/api/trpc'
 import type { Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
@@ -59,6 +59,7 @@ export function FindingList({
         <RowGroupItem isFirst={isFirst} isLast={findings[index + 1]?.details.kind !== itemKind}>
           <FindingRow finding={item} period={period} showsFacility={!facilityId} />
         </RowGroupItem>
+        {index === findings.length - 1 && <NextPageLoader query={query} />}
       </View>
     )
   }
@@ -98,7 +99,6 @@ export function FindingList({
       renderItem={renderFinding}
       contentContainerStyle={PAGE_STYLE}
       refreshControl={<QueryRefreshControl />}
-      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}

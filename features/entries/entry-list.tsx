@@ -1,12 +1,12 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { ActivityIndicator, FlatList, View } from 'react-native'
+import { NextPageLoader } from '@/components/data/next-page-loader'
 import { LIST_STYLE, QueryRefreshControl } from '@/components/layout/scroll-content'
 import { SectionLabel } from '@/components/layout/section'
 import { RowGroupItem } from '@/components/ui/card'
 import { Notice } from '@/components/ui/notice'
 import { useIsOnline } from '@/lib/api/connectivity'
-import { loadNextPage } from '@/lib/api/paging'
 import type { Entry, Period } from '@/lib/api/types'
 import { useFormat } from '@/lib/format/use-format'
 import { useColors } from '@/lib/theme/theme'
@@ -101,13 +101,13 @@ export function EntryList({
         >
           <EntryRow entry={entry} showsMonth={!isSortedByMonth} isPressable={!isSwiped} />
         </SwipeRow>
+        {entry.id === entries.at(-1)?.id && <NextPageLoader query={query} />}
       </RowGroupItem>
     )
   }
 
   return (
     <FlatList
-      testID="entry-list"
       data={buildListItems(entries, isSortedByMonth ? query.data?.monthTotals : undefined)}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
@@ -117,8 +117,6 @@ export function EntryList({
       ListEmptyComponent={emptyState}
       ListFooterComponent={<NextPageStatus query={query} />}
       windowSize={MOUNTED_SCREEN_COUNT}
-      onEndReached={() => loadNextPage(query)}
-      onEndReachedThreshold={1.5}
       onScrollBeginDrag={() => setSwipedId(undefined)}
     />
   )
