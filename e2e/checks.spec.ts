@@ -17,7 +17,7 @@ test('the dashboard leads from a slip by 1,000 to its entry', async ({ page }) =
 
   await pressButton(page, /1 thing to check/)
   await pressButton(page, /July is 1,000 times the usual amount/)
-  await pressButton(page, /Jul 2025 · 1,000,000 L/)
+  await pressButton(page, /Jul 2025 · 1,000,000\sL/)
 
   await expect(page).toHaveURL(`/entries/${id}`)
 })

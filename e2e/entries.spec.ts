@@ -33,7 +33,7 @@ test('filters narrow the list and its total until they are cleared', async ({ pa
   await pressButton(page, 'Month: All months')
   await chooseOption(page, 'March 2025')
   await expect(getVisibleText(page, '1 entry · 5.38 tCO₂e')).toBeVisible()
-  await expect(getRows(page)).toHaveText([/Bremen depot · 2,000 L/])
+  await expect(getRows(page)).toHaveText([/Bremen depot · 2,000\sL/])
 
   await pressButton(page, 'Clear filters')
   await expect(getRows(page)).toHaveCount(3)
@@ -46,11 +46,11 @@ test('swiping deletes an entry, and the dashboard follows', async ({ page }) => 
   await signIn(page, admin)
   await openTab(page, 'Entries')
 
-  await swipeLeft(page, page.getByRole('button', { name: /2,000 L/ }))
+  await swipeLeft(page, page.getByRole('button', { name: /2,000\sL/ }))
   await pressButton(page, 'Delete')
   await pressButton(page, 'Delete entry')
 
-  await expect(getRows(page)).toHaveText([/1,000 L/])
+  await expect(getRows(page)).toHaveText([/1,000\sL/])
   await openTab(page, 'Dashboard')
   await expect(page.getByRole('button', { name: /^Total emissions/ })).toContainText('2.69')
 })

@@ -26,9 +26,15 @@ export const REPORT_SCENES: SceneTable = {
     offline: { ...FAULT_SCENES.offline, dataset: 'draft' },
     ...FORBIDDEN_SCENE,
   },
-  '/reports/[id]/approve': { filled: { dataset: 'locked' }, ...FORBIDDEN_SCENE },
+  '/reports/[id]/approve': {
+    filled: { dataset: 'locked' },
+    loading: FAULT_SCENES.loading,
+    error: FAULT_SCENES.error,
+    offline: { ...FAULT_SCENES.offline, dataset: 'locked' },
+    ...FORBIDDEN_SCENE,
+  },
   '/reports/[id]/reject': { invalid: { dataset: 'locked', steps: ['Reject report'] } },
-  '/reports/[id]/reopen': { filled: {} },
+  '/reports/[id]/reopen': { filled: {}, ...FAULT_SCENES, ...FORBIDDEN_SCENE },
   '/reports/details': {
     filled: { path: DETAILS_PATH, maxPageCount: 5 },
     blank: { path: DETAILS_PATH, dataset: 'tiny' },

@@ -80,9 +80,12 @@ export function EntryDetailScreen(): ReactElement {
               )}
               <EntryFacts entry={data} photos={data.photoKeys.map((key) => ({ key }))} />
               <EntryHistory entryId={data.id} />
-              <Text variant="caption" color="muted" className="text-center">
-                {`Added by ${data.createdByName}, ${formatInstant(data.createdAt)}`}
-              </Text>
+              {/* Offline, the history may not be cached. */}
+              {!isOnline && (
+                <Text variant="caption" color="muted" className="text-center">
+                  {`Added by ${data.createdByName}, ${formatInstant(data.createdAt)}`}
+                </Text>
+              )}
             </>
           )}
         </QueryContent>

@@ -29,6 +29,7 @@ import { useRequiredContext } from '@/lib/use-required-context'
 import { createEntryQueue, type EntryQueue, type QueueActions } from './entry-queue'
 import { createQueueTable } from './queue-table'
 import type { QueuedEntry } from './queued-entry'
+import { useFailureToast } from './use-failure-toast'
 
 type EntryPage = Outputs['entry']['list']
 
@@ -123,6 +124,7 @@ export function QueueProvider({ children }: PropsWithChildren): ReactElement | n
   const [loadError, setLoadError] = useState<unknown>()
   useEffect(() => void queue.load().catch(setLoadError), [queue])
   useSendTriggers(queue, entries !== undefined && !isRestoring)
+  useFailureToast(entries)
 
   if (loadError) throw loadError
   if (!entries) return null

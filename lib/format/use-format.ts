@@ -11,7 +11,7 @@ import { useAdapters } from '../device/adapters'
 import { formatCount } from './text'
 
 export interface Format extends NumberFormatter {
-  /** "1,000 L" */
+  /** "1,000 L", with a no-break space. */
   formatQuantity: (quantity: number, unit: Unit) => string
   /** "1,204 entries" */
   formatCount: (count: number, singular: string, plural: string) => string
@@ -26,7 +26,7 @@ export function createFormat(decimalSeparator: DecimalSeparator): Format {
   return {
     ...formatter,
     formatQuantity: (quantity, unit) =>
-      `${formatter.formatExact(quantity)} ${UNIT_DETAILS[unit].symbol}`,
+      `${formatter.formatExact(quantity)}\u00A0${UNIT_DETAILS[unit].symbol}`,
     formatCount: (count, singular, plural) =>
       formatCount(count, singular, plural, formatter.formatExact),
     formatInput: (value) =>
