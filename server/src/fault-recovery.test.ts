@@ -5,7 +5,7 @@ import { buildDatabaseUrl } from '../dev/database-admin'
 import { createApiClient, getErrorCode } from '../test/api-client'
 import { getOutcome } from '../test/auth-client'
 import { blockAuditEvents, listRollupDifferences, queryRows } from '../test/database-probes'
-import { startEntryPoint } from '../test/processes'
+import { startProductionServer } from '../test/processes'
 import { createRouteFixture } from '../test/routes/route-fixture'
 import { startTestServer } from '../test/test-server'
 
@@ -20,22 +20,13 @@ function setConnectionsAllowed(isAllowed) {
   return adminClient.query(`alter database ${databaseName} allow_connections ${isAllowed}`)
 }
 
-/** Starts the production entry point on the test's database. */
 async function startServerProcess() {
   const applicationName = randomUUID()
-  const { child, result, waitForOutput } = startEntryPoint('src/main.ts', {
-    DATABASE_URL: server.databaseUrl,
-    MEDIA_DIRECTORY: server.mediaDirectory,
-    PGAPPNAME: applicationName,
-    PORT: '0',
-    TRUST_PROXY: '1',
-  })
-  const [, port] = await waitForOutput(/"port":(\d+)/)
+  const { child, result, url } = await startProductionServer(server, { PGAPPNAME: applicationName })
   const headers = { 'X-Forwarded-Proto': 'https' }
 
   return {
-    createClient: ({ accessToken }) =>
-      createApiClient(`http://127.0.0.1:${port}`, accessToken, headers),
+    createClient: ({ accessToken }) => createApiClient(url, accessToken, headers),
     kill() {
       child.kill('SIGKILL')
       return result

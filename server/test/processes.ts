@@ -36,6 +36,19 @@ export function startEntryPoint(sourcePath, environment, commandArguments = []) 
   return startProcess(process.execPath, nodeArguments, environment)
 }
 
+/** Starts the production entry point on a test server's database, as if behind a proxy. */
+export async function startProductionServer(server, environment = {}) {
+  const serverProcess = startEntryPoint('src/main.ts', {
+    DATABASE_URL: server.databaseUrl,
+    MEDIA_DIRECTORY: server.mediaDirectory,
+    PORT: '0',
+    TRUST_PROXY: '1',
+    ...environment,
+  })
+  const [, port] = await serverProcess.waitForOutput(/"port":(\d+)/)
+  return { ...serverProcess, url: `http://127.0.0.1:${port}` }
+}
+
 /** Runs the back office against a test server. Resolves to `{ exitCode, stdout, stderr }`. */
 export function runCli(server, ...commandArguments) {
   const environment = { DATABASE_URL: server.databaseUrl, MEDIA_DIRECTORY: server.mediaDirectory }

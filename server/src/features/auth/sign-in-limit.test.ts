@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm'
-import { beforeEach, expect, it, onTestFinished } from 'vitest'
+import { beforeEach, expect, it } from 'vitest'
 import { getOutcome, postLogin } from '../../../test/auth-client'
 import { createTestUser, TEST_PASSWORD } from '../../../test/fixtures'
+import { startProductionServer } from '../../../test/processes'
 import { startTestServer } from '../../../test/test-server'
-import { createHttpApp } from '../../api/http-app'
-import { createDatabase } from '../../db/client'
 import { signInAttempts } from '../../db/schema'
 import {
   MAX_ATTEMPTS_PER_EMAIL,
@@ -42,13 +41,11 @@ it('holds for parallel attempts', async () => {
   expect(outcomes.filter((outcome) => outcome === LIMITED)).toHaveLength(5)
 })
 
-it('is shared by two instances on one database', async () => {
-  const database = createDatabase(server.databaseUrl, server.logger)
-  onTestFinished(() => database.$client.end())
-  const secondInstance = { url: createHttpApp({ ...server, database }) }
+it('is shared by two processes on one database', async () => {
+  const secondProcess = await startProductionServer(server)
 
   await failSignIns(MAX_ATTEMPTS / 2)
-  await failSignIns(MAX_ATTEMPTS / 2, { instance: secondInstance })
+  await failSignIns(MAX_ATTEMPTS / 2, { instance: secondProcess })
 
   expect(await getOutcome(postLogin(server, email))).toBe(LIMITED)
 })
