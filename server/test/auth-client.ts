@@ -5,7 +5,7 @@ import { TEST_PASSWORD } from './fixtures'
 export function postLogin(server, email, password = TEST_PASSWORD, address = '192.0.2.1') {
   return request(server.url)
     .post('/auth/login')
-    .set({ 'X-Forwarded-For': address, 'X-Forwarded-Proto': 'https' })
+    .set('X-Forwarded-For', address)
     .send({ email, password })
 }
 

@@ -20,7 +20,10 @@ beforeEach(async () => {
 })
 
 function failSignIns(attemptCount, { instance = server, address, failingEmail = email } = {}) {
-  const failSignIn = () => getOutcome(postLogin(instance, failingEmail, 'wrong', address))
+  const failSignIn = () =>
+    getOutcome(
+      postLogin(instance, failingEmail, 'wrong', address).set('X-Forwarded-Proto', 'https'),
+    )
   return Promise.all(Array.from({ length: attemptCount }, failSignIn))
 }
 
